@@ -1,0 +1,16 @@
+import type { Subscribe } from '@/services/subscription';
+
+type Emitter<Event> = { subscribe: Subscribe<Event>; emit(event: Event): void };
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}

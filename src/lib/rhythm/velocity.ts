@@ -1,0 +1,7 @@
+export const VELOCITY = {
+  /** Live hits and accents. */
+  full: 1,
+  /** A jiuchi's unaccented strokes. */
+  plain: 0.6,
+  soft: 0.4,
+} as const;
