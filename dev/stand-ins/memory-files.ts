@@ -1,0 +1,30 @@
+import { sum } from '@/lib/numbers';
+import type { FileStore } from '@/services/files';
+
+function joined(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sum(chunks.map((chunk) => chunk.length)));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** A directory kept in a map from paths to bytes. How a file gets its URI is left to the caller. */
+export function memoryFiles(contents: Map<string, Uint8Array>): Omit<FileStore, 'uri'> {
+  return {
+    openWriter(path) {
+      const chunks: Uint8Array[] = [];
+      contents.set(path, new Uint8Array());
+      return {
+        write: (bytes) => void chunks.push(bytes),
+        close: () => void contents.set(path, joined(chunks)),
+      };
+    },
+    remove: (path) => void contents.delete(path),
+    removeFolder(folder) {
+      for (const path of contents.keys()) if (path.startsWith(`${folder}/`)) contents.delete(path);
+    },
+  };
+}

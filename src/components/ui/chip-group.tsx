@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { XStack } from 'tamagui';
+
+import { Chip } from './chip';
+
+/** One choice among a few. */
+export type ChoiceProps<Value> = {
+  /** The accessible name of the whole choice. */
+  label: string;
+  options: readonly Value[];
+  value: Value;
+  nameOf: (option: Value) => string;
+  onChange: (option: Value) => void;
+};
+
+export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
+  const { label, options, value, nameOf, onChange } = props;
+  return (
+    <XStack role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$xs">
+      {options.map((option) => (
+        // The limit keeps a chip that wraps to a row of its own from filling it.
+        <XStack key={String(option)} flexGrow={1} maxWidth="40%">
+          <Chip
+            role="radio"
+            label={nameOf(option)}
+            isOn={option === value}
+            onPress={() => onChange(option)}
+            grows
+          />
+        </XStack>
+      ))}
+    </XStack>
+  );
+}
