@@ -1,18 +1,18 @@
 // Writes assets/sounds. The noise is seeded, so every run gives the same files.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
+import { SOUND_NAMES } from '@/constants/drums';
 import { wavHeader } from '@/lib/audio/wav';
 
+import { soundPath } from '../bundled-sounds';
 import { seededRandom } from '../seeded-random';
 import { RECIPES } from './recipes';
 import { synthesise } from './synthesise';
 
-const FOLDER = 'assets/sounds';
 const SEED = 1;
 
-mkdirSync(FOLDER, { recursive: true });
-for (const [name, recipe] of Object.entries(RECIPES)) {
-  const pcm = synthesise(recipe, seededRandom(SEED));
+for (const name of SOUND_NAMES) {
+  const pcm = synthesise(RECIPES[name], seededRandom(SEED));
   const file = Buffer.concat([wavHeader(pcm.length, 1), new Uint8Array(pcm.buffer)]);
-  writeFileSync(`${FOLDER}/${name}.wav`, file);
+  writeFileSync(soundPath(name), file);
 }

@@ -10,3 +10,18 @@ export function onCancel(signal: AbortSignal, cleanUp: () => void): void {
   if (signal.aborted) cleanUp();
   else signal.addEventListener('abort', () => cleanUp());
 }
+
+/** Lets one thing run at a time: each `begin` cancels the one before. */
+export type OneAtATime = { begin(): AbortSignal; cancel(): void };
+
+export function oneAtATime(): OneAtATime {
+  let current: AbortController | undefined;
+  return {
+    begin() {
+      current?.abort();
+      current = new AbortController();
+      return current.signal;
+    },
+    cancel: () => current?.abort(),
+  };
+}

@@ -46,7 +46,7 @@ export function createDrumKit(device: Pick<Device, 'audio' | 'clock' | 'sounds'>
 
   function sound(zones: Zone[], velocity: number): void {
     if (hasFailed && wantedDrum) void load(wantedDrum);
-    for (const zone of zones) pools[zone].play(velocity);
+    for (const zone of zones) if (!hasFailed) pools[zone].play(velocity);
     for (const zone of zones) pools[zone].refill();
   }
 

@@ -1,6 +1,7 @@
 import type { Device } from '@/services';
 import type { Mixer, Passage, Score, Stroke } from '@/services/engine';
 
+import { oneAtATime } from '../../cancellation';
 import { sum } from '../../numbers';
 import { createQueue } from '../../queue';
 import { audibleStrokes, withEarlierPasses } from '../score';
@@ -27,15 +28,15 @@ export function createMixer({
   const lanes = createLaneCache();
   // One job at a time, so that a cancelled job lets go of its buffers before the next makes its own.
   const enqueue = createQueue();
+  const preparation = oneAtATime();
   let loadedBank: SoundBank | undefined;
-  let preparation: AbortController | undefined;
 
   function withBank(job: (bank: SoundBank) => Promise<void>): Promise<void> {
     return enqueue(async () => job((loadedBank ??= await loadSoundBank(sounds))));
   }
 
   function release(): void {
-    preparation?.abort();
+    preparation.cancel();
     lanes.clear();
   }
 
@@ -58,9 +59,7 @@ export function createMixer({
     release,
 
     prepare(score) {
-      preparation?.abort();
-      preparation = new AbortController();
-      const { signal } = preparation;
+      const signal = preparation.begin();
       // This is only a head start: Play renders what is missing, and reports any failure.
       withBank((bank) => runInSlices(lanes.fill(score, bank), clock, signal)).catch(
         () => undefined,
@@ -68,7 +67,7 @@ export function createMixer({
     },
 
     writeForPlayback(passage, path, signal) {
-      preparation?.abort();
+      preparation.cancel();
       return withBank((bank) => runInSlices(playbackWork(passage, path, bank), clock, signal));
     },
 

@@ -2,7 +2,7 @@ import type { Lane, Score } from '@/services/engine';
 
 import { withEarlierPasses } from '../score';
 import { mixInto, renderStrokes, type SoundBank } from './render';
-import type { Work } from './work';
+import { inBlocks, type Work } from './work';
 
 type LaneCache = {
   fill(score: Score, bank: SoundBank): Work;

@@ -1,0 +1,9 @@
+import type { AppThunk } from '@/store';
+
+/**
+ * How many milliseconds of the score had reached the player's ears at a clock time, by default now.
+ * This is the only place that applies the calibration.
+ */
+export function heardPosition(clockMs?: number): AppThunk<number | null> {
+  return (_, getState, { clock, scheduler }) => scheduler.positionAt(clockMs ?? clock.now());
+}

@@ -1,0 +1,21 @@
+import { useLayoutEffect } from 'react';
+
+import { useAppDispatch } from '@/store/hooks';
+
+import { enterMode, stopPlayback } from './controller';
+import type { Mode } from './slice';
+
+/** For a mode's route. Nothing plays on after it has gone, even if it went by crashing. */
+export function useEnterMode(mode: Mode): void {
+  const dispatch = useAppDispatch();
+  useLayoutEffect(() => {
+    dispatch(enterMode(mode));
+    return () => dispatch(stopPlayback());
+  }, [mode, dispatch]);
+}
+
+/** For a screen that has no Stop button. */
+export function useEnterInSilence(): void {
+  const dispatch = useAppDispatch();
+  useLayoutEffect(() => dispatch(stopPlayback()), [dispatch]);
+}

@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DrumType } from '@/constants/drums';
+import type { Pattern } from '@/lib/rhythm/patterns';
+
+export const LANGUAGE_CHOICES = ['system', 'ja', 'en'] as const;
+
+export type Settings = {
+  language: (typeof LANGUAGE_CHOICES)[number];
+  autoHideControls: boolean;
+  currentDrum: DrumType;
+  drumVolume: number;
+  tempo: number;
+  lastPattern: Pattern;
+  jiuchiVolume: number;
+};
+
+const FIRST_LAUNCH: Settings = {
+  language: 'system',
+  autoHideControls: false,
+  currentDrum: 'taiko',
+  drumVolume: 0.8,
+  tempo: 90,
+  lastPattern: 'straight',
+  jiuchiVolume: 0.8,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: FIRST_LAUNCH,
+  reducers: {
+    settingsChanged(settings, { payload }: PayloadAction<Partial<Settings>>) {
+      Object.assign(settings, payload);
+    },
+  },
+});
+
+export const { settingsChanged } = settingsSlice.actions;

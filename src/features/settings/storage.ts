@@ -1,0 +1,29 @@
+import { DRUMS } from '@/constants/drums';
+import { PATTERNS } from '@/lib/rhythm/patterns';
+import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
+import { hasFields, isBoolean, isIntegerIn, isLevel, isOneOf } from '@/lib/storage/guards';
+import type { Wiring } from '@/store';
+
+import { LANGUAGE_CHOICES, type Settings, settingsChanged } from './slice';
+
+const KEY = 'settings';
+
+const isSettings = hasFields<Settings>({
+  language: isOneOf(LANGUAGE_CHOICES),
+  autoHideControls: isBoolean,
+  currentDrum: isOneOf(DRUMS),
+  drumVolume: isLevel,
+  tempo: isIntegerIn(MIN_TEMPO, MAX_TEMPO),
+  lastPattern: isOneOf(PATTERNS),
+  jiuchiVolume: isLevel,
+});
+
+/** Reads the stored settings, and stores every later change. */
+export async function keepSettings({ dispatch, watch, records }: Wiring): Promise<void> {
+  const stored = await records.read(KEY, isSettings);
+  if (stored) dispatch(settingsChanged(stored));
+  watch(
+    (state) => state.settings,
+    (settings) => void records.write(KEY, settings),
+  );
+}

@@ -1,0 +1,149 @@
+import { CAPSULE_BAR_HEIGHT, SPACE, TOUCH_TARGET, WIDEST_CARD } from '@/constants/metrics';
+import type { Mode } from '@/features/playback/slice';
+import { clamp } from '@/lib/numbers';
+
+import { type Frame, frameOf, type Window } from '@/lib/layout/frame';
+import { centred, cutBottom, cutTop, inset, largestSquare, type Rect } from '@/lib/layout/rect';
+
+const SMALLEST_DRUM = 180;
+const SMALLEST_DRUM_UNDER_VIDEO = 120;
+/** The least that the video provider's terms allow. */
+const SMALLEST_PLAYER = 200;
+/** The paste field, one link and the speed and repeat row. */
+const SMALLEST_VIDEO_CARD = 168;
+/** Two round buttons, which is all that the header holds while the controls are hidden. */
+const CORNER_WIDTH = 2 * TOUCH_TARGET + SPACE.sm;
+
+/** The height at which each card shows everything, and what it gains once its rows wrap. */
+const CARDS: Record<Mode, { height: number; wrapped: number }> = {
+  free: { height: 0, wrapped: 0 },
+  jiuchi: { height: 236, wrapped: 40 },
+  backing: { height: 316, wrapped: 0 },
+  video: { height: 224, wrapped: 0 },
+  loop: { height: 416, wrapped: 44 },
+};
+const ROWS_WRAP_BELOW = 360;
+/** On a tablet, a card this much taller has longer lists and roomier lanes. */
+const ROOMY = { fromWidth: 500, scale: 1.2 };
+
+export type StageInput = Window & {
+  mode: Mode;
+  areControlsHidden: boolean;
+  /** Which of the two shows in Video mode, where both do not fit. */
+  videoTurn: 'player' | 'links';
+  fontScale: number;
+  keyboardHeight: number;
+};
+
+/** Where each part of the drum screen stands. A part that is left out is hidden. */
+export type StageLayout = {
+  header: Rect;
+  drum: Rect;
+  player?: Rect;
+  meter?: Rect;
+  volume?: Rect;
+  card?: Rect;
+  tabBar?: Rect;
+};
+
+type Heights = { card: number; player: number };
+
+function playerHeight(width: number, room: number): number {
+  return Math.max(SMALLEST_PLAYER, Math.min(Math.round((width * 9) / 16), room));
+}
+
+/** Shares a column's room between the mode's card and the video player. */
+function shareRoom(input: StageInput, width: number, room: number, gap: number): Heights {
+  const { height, wrapped } = CARDS[input.mode];
+  const wanted =
+    height * (width >= ROOMY.fromWidth ? ROOMY.scale : 1) +
+    (width < ROWS_WRAP_BELOW * input.fontScale ? wrapped : 0);
+  const cardAlone = { card: clamp(room, TOUCH_TARGET, wanted), player: 0 };
+  if (input.mode !== 'video') return cardAlone;
+
+  if (room - gap >= SMALLEST_PLAYER + SMALLEST_VIDEO_CARD) {
+    const player = playerHeight(width, room - gap - SMALLEST_VIDEO_CARD);
+    return { card: Math.min(wanted, room - gap - player), player };
+  }
+  if (input.videoTurn === 'links') return cardAlone;
+  return { card: TOUCH_TARGET, player: playerHeight(width, room - gap - TOUCH_TARGET) };
+}
+
+/** The drum, over its volume and, in Jiuchi, the timing meter. */
+function drumAndItsRows(room: Rect, mode: Mode): Pick<StageLayout, 'drum' | 'meter' | 'volume'> {
+  const narrowed = (row: Rect): Rect => inset(row, { left: SPACE.md, right: SPACE.md });
+  const [volume, aboveVolume] = cutBottom(room, TOUCH_TARGET);
+  if (mode !== 'jiuchi') return { drum: largestSquare(aboveVolume), volume: narrowed(volume) };
+  const [meter, aboveMeter] = cutBottom(aboveVolume, TOUCH_TARGET);
+  return { drum: largestSquare(aboveMeter), meter: narrowed(meter), volume: narrowed(volume) };
+}
+
+function oneColumn(input: StageInput, { content, gap }: Frame): StageLayout {
+  const [header, belowHeader] = cutTop(content, TOUCH_TARGET, gap);
+  const [tabBar, body] = cutBottom(centred(belowHeader, WIDEST_CARD), CAPSULE_BAR_HEIGHT, gap);
+  const rows = TOUCH_TARGET * (input.mode === 'jiuchi' ? 2 : 1);
+  const drum = input.mode === 'video' ? SMALLEST_DRUM_UNDER_VIDEO : SMALLEST_DRUM;
+  const heights = shareRoom(input, body.width, body.height - rows - drum, gap);
+  const [player, belowPlayer] = heights.player
+    ? cutTop(body, heights.player, gap)
+    : [undefined, body];
+  const [card, rest] = heights.card ? cutBottom(belowPlayer, heights.card) : [undefined, body];
+  return { header, tabBar, player, card, ...drumAndItsRows(rest, input.mode) };
+}
+
+function twoColumns(input: StageInput, [left, right]: [Rect, Rect], gap: number): StageLayout {
+  const [header, belowHeader] = cutTop(left, TOUCH_TARGET, gap);
+  const [tabBar, body] = cutBottom(centred(right, WIDEST_CARD), CAPSULE_BAR_HEIGHT, gap);
+  const heights = shareRoom(input, body.width, body.height, gap);
+  const stack = centred(body, body.width, heights.card + (heights.player && heights.player + gap));
+  return {
+    header,
+    tabBar,
+    player: heights.player ? cutTop(stack, heights.player)[0] : undefined,
+    card: heights.card ? cutBottom(stack, heights.card)[0] : undefined,
+    ...drumAndItsRows(belowHeader, input.mode),
+  };
+}
+
+/** As large as the window allows, short of touching the buttons in the header's corners. */
+function drumAlone({ safe, content }: Frame): StageLayout {
+  const [header] = cutTop(content, TOUCH_TARGET);
+  const room = centred(safe, safe.width - SPACE.sm, safe.height - SPACE.sm);
+  const toCorner = Math.hypot(
+    Math.max(0, header.width / 2 - CORNER_WIDTH),
+    room.top + room.height / 2 - (header.top + header.height),
+  );
+  return { header, drum: largestSquare(room, 2 * toCorner) };
+}
+
+function drumAndPlayer({ content, columns, gap }: Frame): StageLayout {
+  const [header, body] = cutTop(columns?.[1] ?? content, TOUCH_TARGET, gap);
+  const column = centred(body, WIDEST_CARD);
+  if (columns) {
+    const player = centred(column, column.width, playerHeight(column.width, column.height));
+    return { header, player, drum: largestSquare(columns[0]) };
+  }
+  const [player] = cutTop(column, playerHeight(column.width, column.height / 3));
+  return { header, player, drum: largestSquare(inset(body, { top: player.height + gap })) };
+}
+
+/** Lifts the card until its top, where the paste field is, stands clear of the keyboard. */
+function aboveKeyboard(card: Rect, input: StageInput, { content }: Frame): Rect {
+  const highestNeeded = input.height - input.keyboardHeight - SMALLEST_VIDEO_CARD;
+  return { ...card, top: clamp(highestNeeded, content.top, card.top) };
+}
+
+export function layOutStage(input: StageInput): StageLayout {
+  const frame = frameOf(input);
+  if (input.areControlsHidden) {
+    const hasPlayer = input.mode === 'video' && input.videoTurn === 'player';
+    return hasPlayer ? drumAndPlayer(frame) : drumAlone(frame);
+  }
+  const layout = frame.columns
+    ? twoColumns(input, frame.columns, frame.gap)
+    : oneColumn(input, frame);
+  const isTyping = input.mode === 'video' && input.keyboardHeight > 0;
+  return isTyping && layout.card
+    ? { ...layout, card: aboveKeyboard(layout.card, input, frame) }
+    : layout;
+}

@@ -1,0 +1,62 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CardSizeContext } from '@/components/ui/control-card';
+import { Drum } from '@/features/drum/drum';
+import { DrumVolume } from '@/features/drum/drum-volume';
+import { useColours } from '@/hooks/use-colours';
+import { useSize } from '@/hooks/use-size';
+import { useAppSelector } from '@/store/hooks';
+
+import { HiddenControlsHeader } from './hidden-controls-header';
+import { layOutStage } from './layout';
+import { ModeTabs } from './mode-tabs';
+import { StageSlot } from './slot';
+import { StageHeader } from './stage-header';
+
+/** The drum screen: one stable tree, so that rotating, folding or hiding remounts nothing. */
+export function Stage({ card }: { card: ReactNode }): ReactNode {
+  const { wash, page } = useColours();
+  const window = useWindowDimensions();
+  // The window's dimensions can be stale after a fold, so the measured size has the last word.
+  const [{ width, height }, measure] = useSize(window);
+  const insets = useSafeAreaInsets();
+  const mode = useAppSelector((state) => state.playback.mode);
+  const areControlsHidden = useAppSelector((state) => state.stage.areControlsHidden);
+  const layout = layOutStage({
+    width,
+    height,
+    insets,
+    mode,
+    areControlsHidden,
+    videoTurn: 'links',
+    fontScale: window.fontScale,
+    keyboardHeight: 0,
+  });
+
+  return (
+    <LinearGradient
+      testID="stage"
+      colors={[wash, page]}
+      locations={[0, 0.6]}
+      onLayout={measure}
+      style={{ flex: 1, overflow: 'hidden' }}
+    >
+      <Drum left={layout.drum.left} top={layout.drum.top} diameter={layout.drum.width} />
+      <StageSlot rect={layout.header}>
+        {areControlsHidden ? <HiddenControlsHeader /> : <StageHeader />}
+      </StageSlot>
+      <StageSlot rect={layout.volume}>
+        <DrumVolume />
+      </StageSlot>
+      <StageSlot rect={layout.card}>
+        <CardSizeContext value={layout.card ?? window}>{card}</CardSizeContext>
+      </StageSlot>
+      <StageSlot rect={layout.tabBar}>
+        <ModeTabs />
+      </StageSlot>
+    </LinearGradient>
+  );
+}

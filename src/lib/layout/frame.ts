@@ -1,0 +1,41 @@
+import { SPACE } from '@/constants/metrics';
+
+import { type Edges, inset, type Rect } from './rect';
+
+const NARROW_BELOW = 375;
+const SHORT_BELOW = 700;
+const TABLET_FROM = 600;
+const TWO_COLUMNS_FROM = 560;
+
+export type Window = { width: number; height: number; insets: Edges };
+
+/** The parts of a window that the drum screen may use, whatever its mode. */
+export type Frame = {
+  /** Clear of the system's bars and cut-outs. */
+  safe: Rect;
+  /** Where controls may stand. */
+  content: Rect;
+  /** The content's halves in landscape. They meet at the window's middle, where a hinge would be. */
+  columns: [Rect, Rect] | null;
+  gap: number;
+};
+
+export function frameOf({ width, height, insets }: Window): Frame {
+  const window = { left: 0, top: 0, width, height };
+  const hasColumns = width > height && width >= TWO_COLUMNS_FROM;
+  const isTabletOnItsSide = hasColumns && height >= TABLET_FROM;
+  const gap = height < SHORT_BELOW ? SPACE.xs : SPACE.sm;
+  const side = width / (hasColumns ? 2 : 1) < NARROW_BELOW ? SPACE.sm : SPACE.sm + SPACE.xs;
+  const least = isTabletOnItsSide ? SPACE.xl : 0;
+  const content = inset(window, {
+    left: Math.max(least, insets.left + side),
+    right: Math.max(least, insets.right + side),
+    top: Math.max(least, insets.top, gap),
+    bottom: Math.max(least, insets.bottom, gap),
+  });
+
+  const gutter = isTabletOnItsSide ? SPACE.lg : SPACE.sm;
+  const left = { ...content, width: width / 2 - gutter - content.left };
+  const right = inset(content, { left: left.width + 2 * gutter });
+  return { safe: inset(window, insets), content, columns: hasColumns ? [left, right] : null, gap };
+}

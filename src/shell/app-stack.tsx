@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { View } from 'tamagui';
+
+import { useIsAnySheetOpen } from '@/components/ui/sheet-presence';
+import { NoticeToast } from '@/features/notices/notice-toast';
+import { useColours } from '@/hooks/use-colours';
+
+export function AppStack(): ReactNode {
+  const { page } = useColours();
+  const isUnderSheet = useIsAnySheetOpen();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <View flex={1} backgroundColor="$page" aria-hidden={isUnderSheet}>
+      <StatusBar style="auto" />
+      <Stack
+        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }}
+      >
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+      <NoticeToast />
+    </View>
+  );
+}

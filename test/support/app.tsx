@@ -1,0 +1,36 @@
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { Profiler } from 'react';
+
+import { withEngine } from '@/lib/audio/engine';
+
+import { Providers } from '@/shell/providers';
+
+import { createFakeDevice } from '../fakes/device';
+import { createFakeScheduler } from '../fakes/scheduler';
+import { launched, pass } from './headless';
+
+export const wait = (ms) => act(() => pass(ms));
+
+/** The whole app, through its real routes and store, on a fake device and the fake scheduler. */
+export async function openApp(url = '/', device = createFakeDevice()) {
+  const services = { ...withEngine(device), scheduler: createFakeScheduler() };
+  // It launches first because renderRouter starts the fake timers afresh, dropping any under way.
+  const app = await launched(services);
+  const onRender = jest.fn();
+  const wrapper = ({ children }) => (
+    <Profiler id="app" onRender={onRender}>
+      <Providers app={app}>{children}</Providers>
+    </Profiler>
+  );
+  renderRouter('./src/app', { initialUrl: url, wrapper });
+  await wait(0);
+  await wait(100);
+  return { ...services, onRender, state: app.store.getState };
+}
+
+/** Kills the app, and opens it again on what it had stored. */
+export function reopenApp({ storage }, url) {
+  screen.unmount();
+  jest.clearAllTimers();
+  return openApp(url, createFakeDevice({ stored: storage.entries }));
+}
