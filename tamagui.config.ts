@@ -2,16 +2,17 @@ import { animations } from '@tamagui/config/v5-rn';
 import { createFont, createTamagui } from 'tamagui';
 
 import { COLOURS } from '@/constants/colours';
+import { FONT_FAMILIES, FONT_SIZES } from '@/constants/fonts';
 import { RADII, SPACE, TOUCH_TARGET } from '@/constants/metrics';
 
 // Each weight is a family of its own, which is how Android finds a loaded font.
 const font = (family: string): ReturnType<typeof createFont> =>
-  createFont({ family, size: { true: 15 } });
+  createFont({ family, size: { true: FONT_SIZES.body } });
 
 export const uiConfig = createTamagui({
   animations,
   themes: COLOURS,
-  fonts: { body: font('ZenKakuGothicNew_500Medium'), heading: font('ZenKakuGothicNew_700Bold') },
+  fonts: { body: font(FONT_FAMILIES.medium), heading: font(FONT_FAMILIES.bold) },
   // Tamagui takes the token named `true` as a group's default.
   tokens: {
     space: { ...SPACE, true: SPACE.md },

@@ -1,5 +1,4 @@
 // The browser preview. It shares what works in a browser with the phone, and stands in for the rest.
-import { registerRootComponent } from 'expo';
 
 import { audio } from '@/device/audio';
 import { clock } from '@/device/clock';
@@ -7,6 +6,7 @@ import { storage } from '@/device/storage';
 import { system } from '@/device/system';
 import { withEngine } from '@/lib/audio/engine';
 import { createApp } from '@/shell/create-app';
+import { registerRootComponent } from 'expo';
 
 import { createBlobFiles } from './stand-ins/blob-files';
 import { downloadSharing } from './stand-ins/download-sharing';

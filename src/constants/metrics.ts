@@ -5,6 +5,9 @@ export const RADII = { tile: 12, row: 16, group: 20, sheet: 26, card: 28, capsul
 export const TOUCH_TARGET = 44;
 export const CAPSULE_BAR_HEIGHT = 64;
 
+/** Below this width, at the normal text size, a card's rows wrap. */
+export const NARROW_CARD = 360;
+export const ROOMY_CARD = 500;
 export const WIDEST_CARD = 620;
 export const WIDEST_PAGE = 800;
 
@@ -13,5 +16,7 @@ export const SHADOWS = {
   knob: '0 1px 4px rgba(0, 0, 0, 0.35)',
   drum: '0 12px 32px rgba(0, 0, 0, 0.22)',
 } as const;
+
+export const DISABLED_OPACITY = 0.35;
 
 export const QUICK_SPRING = { damping: 28, stiffness: 420, mass: 0.8 } as const;

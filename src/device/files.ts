@@ -3,7 +3,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '@/services/files';
 
 function deleteIfPresent(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+  try {
+    if (entry.exists) entry.delete();
+  } catch {
+    // A file that will not go costs only space, and the next launch sweeps it up.
+  }
 }
 
 function fileStoreIn(root: Directory): FileStore {

@@ -8,6 +8,13 @@ import { useIsAnySheetOpen } from '@/components/ui/sheet-presence';
 import { NoticeToast } from '@/features/notices/notice-toast';
 import { useColours } from '@/hooks/use-colours';
 
+/** A route that draws only a sheet, over the screen that opened it. */
+const SHEET_ROUTE = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
 export function AppStack(): ReactNode {
   const { page } = useColours();
   const isUnderSheet = useIsAnySheetOpen();
@@ -19,6 +26,8 @@ export function AppStack(): ReactNode {
         screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="export" options={SHEET_ROUTE} />
+        <Stack.Screen name="practice-track" options={SHEET_ROUTE} />
       </Stack>
       <NoticeToast />
     </View>

@@ -1,12 +1,17 @@
 import type { i18n } from 'i18next';
 
 import { wireDrum } from '@/features/drum/wiring';
+import { EXPORT_FOLDER } from '@/features/export/export-wav';
 import { wireJiuchi } from '@/features/jiuchi/playback';
+import { keepDraft } from '@/features/loop/draft-storage';
+import { wireLoop } from '@/features/loop/playback';
 import { wireNotices } from '@/features/notices/wiring';
 import { wirePlayback } from '@/features/playback/wiring';
+import { addExamplesOnce } from '@/features/projects/first-launch';
 import { wireLanguage } from '@/features/settings/language';
 import { keepSettings } from '@/features/settings/storage';
 import { wireAutoHide } from '@/features/stage/auto-hide';
+import { MIX_FOLDER } from '@/lib/audio/scheduler';
 import { oneAtATime } from '@/lib/cancellation';
 import { createRecords } from '@/lib/storage/records';
 import { createTranslator } from '@/locales';
@@ -28,11 +33,17 @@ async function wireFeatures(wiring: Wiring): Promise<void> {
   wireLanguage(wiring);
   wireDrum(wiring);
   wireJiuchi(wiring);
+  wireLoop(wiring);
   wireAutoHide(wiring);
+  await Promise.all([keepDraft(wiring), addExamplesOnce(wiring)]);
 }
 
 /** Starts everything but the screens. */
 export function launch(services: Services): RunningApp {
+  // What the last run left behind.
+  services.cache.removeFolder(MIX_FOLDER);
+  services.cache.removeFolder(EXPORT_FOLDER);
+
   const translator = createTranslator();
   const { store, wiring } = createStore({
     ...services,

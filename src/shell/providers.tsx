@@ -8,9 +8,9 @@ import { SheetPresence } from '@/components/ui/sheet-presence';
 import { useAppearance } from '@/hooks/use-colours';
 import { ServicesContext } from '@/services/context';
 
-import { uiConfig } from '../../tamagui.config';
 import type { RunningApp } from './launch';
 import { SplashGate } from './splash-gate';
+import { uiConfig } from '../../tamagui.config';
 
 export function Providers({ app, children }: { app: RunningApp; children: ReactNode }): ReactNode {
   const appearance = useAppearance();

@@ -4,9 +4,14 @@ import { ZenKakuGothicNew_700Bold } from '@expo-google-fonts/zen-kaku-gothic-new
 import { useFonts } from 'expo-font';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { FONT_FAMILIES } from '@/constants/fonts';
 import { useServices } from '@/services/context';
 
-const FONTS = { ZenKakuGothicNew_500Medium, ZenKakuGothicNew_700Bold, ...Ionicons.font };
+const FONTS = {
+  [FONT_FAMILIES.medium]: ZenKakuGothicNew_500Medium,
+  [FONT_FAMILIES.bold]: ZenKakuGothicNew_700Bold,
+  ...Ionicons.font,
+};
 
 type SplashGateProps = { ready: Promise<void>; children: ReactNode };
 

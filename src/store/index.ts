@@ -9,15 +9,26 @@ import {
 } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
 
+import { draftSlice } from '@/features/loop/draft-slice';
+import { takeSlice } from '@/features/loop/take-slice';
 import { noticesSlice } from '@/features/notices/slice';
 import { playbackSlice } from '@/features/playback/slice';
+import { projectsSlice } from '@/features/projects/slice';
 import { settingsSlice } from '@/features/settings/slice';
 import { stageSlice } from '@/features/stage/slice';
 import type { OneAtATime } from '@/lib/cancellation';
 import type { Records } from '@/lib/storage/records';
 import type { Services } from '@/services';
 
-const reducer = combineSlices(noticesSlice, playbackSlice, settingsSlice, stageSlice);
+const reducer = combineSlices(
+  draftSlice,
+  noticesSlice,
+  playbackSlice,
+  projectsSlice,
+  settingsSlice,
+  stageSlice,
+  takeSlice,
+);
 
 /** Redux's extra argument: the services, and what the app builds on them. */
 export type Extra = Services & { accompaniment: OneAtATime; records: Records; translator: i18n };

@@ -1,10 +1,10 @@
-import { bundledSounds } from '../../scripts/bundled-sounds';
-import { decodeWav } from '../support/wav';
 import { createFakeAudio } from './audio';
 import { createFakeFiles } from './files';
 import { sleep } from './latency';
 import { createFakeStorage } from './storage';
 import { createFakeSystem } from './system';
+import { bundledSounds } from '../../scripts/bundled-sounds';
+import { decodeWav } from '../support/wav';
 
 const FRAME_MS = 16;
 

@@ -2,12 +2,11 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { Profiler } from 'react';
 
 import { withEngine } from '@/lib/audio/engine';
-
 import { Providers } from '@/shell/providers';
 
+import { launched, pass } from './headless';
 import { createFakeDevice } from '../fakes/device';
 import { createFakeScheduler } from '../fakes/scheduler';
-import { launched, pass } from './headless';
 
 export const wait = (ms) => act(() => pass(ms));
 

@@ -1,8 +1,8 @@
 import { createMixer } from '@/lib/audio/mixer';
 import { wavHeader } from '@/lib/audio/wav';
 
-import { createFakeDevice } from '../fakes/device';
 import { decodeWav } from './wav';
+import { createFakeDevice } from '../fakes/device';
 
 export const NEVER_ABORTED = new AbortController().signal;
 

@@ -5,8 +5,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { NEAR_MISS } from '@/features/drum/zones';
 
-import { PREPARATION_MS } from '../fakes/scheduler';
 import { wait } from './app';
+import { PREPARATION_MS } from '../fakes/scheduler';
 
 const TOUCHES_DOWN = 1;
 

@@ -36,9 +36,11 @@ export function Chip(props: ChipProps): ReactNode {
         backgroundColor={isTinted ? '$donTint' : 'transparent'}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Label size="small" tone={tone} bold={isTinted} numberOfLines={1} flexShrink={1}>
-          {text ?? pressProps.label}
-        </Label>
+        {text !== '' && (
+          <Label size="small" tone={tone} bold={isTinted} numberOfLines={1} flexShrink={1}>
+            {text ?? pressProps.label}
+          </Label>
+        )}
         {opensSheet && <Icon name="chevron-down" size={13} tone="quiet" />}
       </XStack>
     </Touchable>

@@ -2,19 +2,12 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'tamagui';
 
 import type { ColourName } from '@/constants/colours';
+import { FONT_SIZES } from '@/constants/fonts';
 
-const FONT_SIZES = {
-  micro: 11.5,
-  small: 13,
-  body: 15,
-  heading: 18,
-  title: 26,
-  figure: 32,
-  giant: 56,
-  poster: 128,
-} as const;
+/** Text grows this much with the system's setting. Figures and titles are large already. */
+const LARGEST_SCALE = 1.5;
 
-type LabelProps = Omit<TextProps, 'size'> & {
+export type LabelProps = Omit<TextProps, 'size'> & {
   size?: keyof typeof FONT_SIZES;
   tone?: ColourName;
   bold?: boolean;
@@ -28,6 +21,7 @@ export function Label({ size = 'body', tone = 'ink', bold, ...textProps }: Label
       fontFamily={bold ? '$heading' : '$body'}
       fontSize={fontSize}
       lineHeight={Math.round(fontSize * (fontSize > FONT_SIZES.title ? 1.2 : 1.4))}
+      maxFontSizeMultiplier={fontSize >= FONT_SIZES.title ? 1 : LARGEST_SCALE}
       textAlign="left"
       {...textProps}
     />

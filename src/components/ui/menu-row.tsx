@@ -8,7 +8,7 @@ import { Icon, type IconName } from './icon';
 import { Label } from './label';
 import { type PressProps, Touchable } from './touchable';
 
-type MenuRowProps = PressProps & {
+export type MenuRowProps = PressProps & {
   icon?: IconName;
   detail?: string;
   tone?: ColourName;

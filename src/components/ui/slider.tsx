@@ -3,7 +3,7 @@ import { View as NativeView } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { View } from 'tamagui';
 
-import { SHADOWS, TOUCH_TARGET } from '@/constants/metrics';
+import { DISABLED_OPACITY, SHADOWS, TOUCH_TARGET } from '@/constants/metrics';
 import { useSize } from '@/hooks/use-size';
 import { clamp } from '@/lib/numbers';
 
@@ -13,7 +13,7 @@ const KNOB = 20;
 /** A drag becomes the slider's once it has moved this far sideways, and not before: it may be a scroll. */
 const DRAG_START = 4;
 
-type SliderProps = {
+export type SliderProps = {
   label: string;
   /** Whole numbers, like `min`, `max` and `step`. */
   value: number;
@@ -43,7 +43,6 @@ export function Slider(props: SliderProps): ReactNode {
   }
 
   const drag = Gesture.Pan()
-    .withTestId(label)
     .runOnJS(true)
     .enabled(!disabled)
     .activeOffsetX([-DRAG_START, DRAG_START])
@@ -75,7 +74,12 @@ export function Slider(props: SliderProps): ReactNode {
           if (!disabled) onChange(clamp(value + change, min, max));
         }}
         onLayout={measure}
-        style={{ flexGrow: 1, minWidth: 64, height: TOUCH_TARGET, opacity: disabled ? 0.35 : 1 }}
+        style={{
+          flexGrow: 1,
+          minWidth: 64,
+          height: TOUCH_TARGET,
+          opacity: disabled ? DISABLED_OPACITY : 1,
+        }}
       >
         <View flex={1} justifyContent="center" marginHorizontal={KNOB / 2}>
           {children}

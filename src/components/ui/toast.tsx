@@ -1,17 +1,15 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, View } from 'tamagui';
 
 import { SHADOWS, SPACE, WIDEST_CARD } from '@/constants/metrics';
 
-import { Label } from './label';
+import { AlertText } from './alert-text';
 
 const ABOVE_SHEETS = 1_000_000;
 
 export function Toast({ message }: { message: string }): ReactNode {
   const insets = useSafeAreaInsets();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Portal zIndex={ABOVE_SHEETS}>
       <View
@@ -23,7 +21,6 @@ export function Toast({ message }: { message: string }): ReactNode {
         pointerEvents="none"
       >
         <View
-          role="alert"
           maxWidth={WIDEST_CARD}
           paddingHorizontal="$lg"
           paddingVertical={12}
@@ -31,9 +28,9 @@ export function Toast({ message }: { message: string }): ReactNode {
           backgroundColor="$night"
           boxShadow={SHADOWS.floating}
         >
-          <Label tone="onNight" textAlign="center">
+          <AlertText tone="onNight" textAlign="center">
             {message}
-          </Label>
+          </AlertText>
         </View>
       </View>
     </Portal>

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { QUICK_SPRING, TOUCH_TARGET } from '@/constants/metrics';
+import { DISABLED_OPACITY, QUICK_SPRING, TOUCH_TARGET } from '@/constants/metrics';
 import { useServices } from '@/services/context';
 
 const LONGEST_PRESS_MS = 600_000;
@@ -23,7 +23,12 @@ export type PressProps = {
   onPressOut?: () => void;
 };
 
-type TouchableProps = PressProps & { style?: StyleProp<ViewStyle>; children: ReactNode };
+type TouchableProps = PressProps & {
+  /** Not dimmed when disabled, because what it shows still matters. */
+  staysBright?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /**
  * The base of every control. It takes its touches from gesture-handler, because on Android a
@@ -31,7 +36,7 @@ type TouchableProps = PressProps & { style?: StyleProp<ViewStyle>; children: Rea
  */
 export function Touchable(props: TouchableProps): ReactNode {
   const { label, hint, role = 'button', isOn, disabled = false, style, children } = props;
-  const { onPress, onPressIn, onPressOut } = props;
+  const { staysBright, onPress, onPressIn, onPressOut } = props;
   const { system } = useServices();
   const depth = useSharedValue(0);
   const isCheckable = role === 'radio' || role === 'switch';
@@ -59,7 +64,7 @@ export function Touchable(props: TouchableProps): ReactNode {
     });
 
   const pressedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? 0.35 : 1 - 0.3 * depth.get(),
+    opacity: disabled && !staysBright ? DISABLED_OPACITY : 1 - 0.3 * depth.get(),
     transform: [{ scale: 1 - 0.03 * depth.get() }],
   }));
 

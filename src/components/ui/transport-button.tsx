@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { View } from 'tamagui';
 
-import { useColours } from '@/hooks/use-colours';
-
 import { Icon } from './icon';
+import { Spinner } from './spinner';
 import { Touchable } from './touchable';
 
 type TransportButtonProps = {
@@ -19,7 +17,6 @@ type TransportButtonProps = {
 export function TransportButton(props: TransportButtonProps): ReactNode {
   const { action, size = 52, isBusy, disabled, onPress } = props;
   const { t } = useTranslation();
-  const { onDon } = useColours();
   return (
     <Touchable label={t(`common.${action}`)} disabled={disabled} onPress={onPress}>
       <View
@@ -30,11 +27,7 @@ export function TransportButton(props: TransportButtonProps): ReactNode {
         borderRadius="$capsule"
         backgroundColor="$don"
       >
-        {isBusy ? (
-          <ActivityIndicator color={onDon} aria-label={t('common.preparing')} />
-        ) : (
-          <Icon name={action} size={22} tone="onDon" />
-        )}
+        {isBusy ? <Spinner tone="onDon" /> : <Icon name={action} size={22} tone="onDon" />}
       </View>
     </Touchable>
   );

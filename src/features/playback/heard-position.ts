@@ -1,5 +1,8 @@
 import type { AppThunk } from '@/store';
 
+/** How often to look at the heard position. Looking is arithmetic, and never asks the player. */
+export const FOLLOW_MS = 20;
+
 /**
  * How many milliseconds of the score had reached the player's ears at a clock time, by default now.
  * This is the only place that applies the calibration.

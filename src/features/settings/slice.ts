@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DrumType } from '@/constants/drums';
 import type { Pattern } from '@/lib/rhythm/patterns';
+import { DEFAULT_TEMPO } from '@/lib/rhythm/tempo';
+import type { Quantise } from '@/lib/rhythm/time';
 
 export const LANGUAGE_CHOICES = ['system', 'ja', 'en'] as const;
 
@@ -13,6 +15,7 @@ export type Settings = {
   tempo: number;
   lastPattern: Pattern;
   jiuchiVolume: number;
+  quantise: Quantise;
 };
 
 const FIRST_LAUNCH: Settings = {
@@ -20,9 +23,10 @@ const FIRST_LAUNCH: Settings = {
   autoHideControls: false,
   currentDrum: 'taiko',
   drumVolume: 0.8,
-  tempo: 90,
+  tempo: DEFAULT_TEMPO,
   lastPattern: 'straight',
   jiuchiVolume: 0.8,
+  quantise: 'off',
 };
 
 export const settingsSlice = createSlice({

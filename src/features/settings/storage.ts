@@ -1,6 +1,7 @@
 import { DRUMS } from '@/constants/drums';
 import { PATTERNS } from '@/lib/rhythm/patterns';
 import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
+import { QUANTISE_CHOICES } from '@/lib/rhythm/time';
 import { hasFields, isBoolean, isIntegerIn, isLevel, isOneOf } from '@/lib/storage/guards';
 import type { Wiring } from '@/store';
 
@@ -16,6 +17,7 @@ const isSettings = hasFields<Settings>({
   tempo: isIntegerIn(MIN_TEMPO, MAX_TEMPO),
   lastPattern: isOneOf(PATTERNS),
   jiuchiVolume: isLevel,
+  quantise: isOneOf(QUANTISE_CHOICES),
 });
 
 /** Reads the stored settings, and stores every later change. */

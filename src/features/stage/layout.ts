@@ -1,9 +1,15 @@
-import { CAPSULE_BAR_HEIGHT, SPACE, TOUCH_TARGET, WIDEST_CARD } from '@/constants/metrics';
+import {
+  CAPSULE_BAR_HEIGHT,
+  NARROW_CARD,
+  ROOMY_CARD,
+  SPACE,
+  TOUCH_TARGET,
+  WIDEST_CARD,
+} from '@/constants/metrics';
 import type { Mode } from '@/features/playback/slice';
-import { clamp } from '@/lib/numbers';
-
 import { type Frame, frameOf, type Window } from '@/lib/layout/frame';
 import { centred, cutBottom, cutTop, inset, largestSquare, type Rect } from '@/lib/layout/rect';
+import { clamp } from '@/lib/numbers';
 
 const SMALLEST_DRUM = 180;
 const SMALLEST_DRUM_UNDER_VIDEO = 120;
@@ -22,9 +28,8 @@ const CARDS: Record<Mode, { height: number; wrapped: number }> = {
   video: { height: 224, wrapped: 0 },
   loop: { height: 416, wrapped: 44 },
 };
-const ROWS_WRAP_BELOW = 360;
 /** On a tablet, a card this much taller has longer lists and roomier lanes. */
-const ROOMY = { fromWidth: 500, scale: 1.2 };
+const ROOMY_SCALE = 1.2;
 
 export type StageInput = Window & {
   mode: Mode;
@@ -56,8 +61,8 @@ function playerHeight(width: number, room: number): number {
 function shareRoom(input: StageInput, width: number, room: number, gap: number): Heights {
   const { height, wrapped } = CARDS[input.mode];
   const wanted =
-    height * (width >= ROOMY.fromWidth ? ROOMY.scale : 1) +
-    (width < ROWS_WRAP_BELOW * input.fontScale ? wrapped : 0);
+    height * (width >= ROOMY_CARD ? ROOMY_SCALE : 1) +
+    (width < NARROW_CARD * input.fontScale ? wrapped : 0);
   const cardAlone = { card: clamp(room, TOUCH_TARGET, wanted), player: 0 };
   if (input.mode !== 'video') return cardAlone;
 

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardSizeContext } from '@/components/ui/control-card';
 import { Drum } from '@/features/drum/drum';
 import { DrumVolume } from '@/features/drum/drum-volume';
+import { CountIn } from '@/features/loop/count-in';
 import { useColours } from '@/hooks/use-colours';
 import { useSize } from '@/hooks/use-size';
 import { useAppSelector } from '@/store/hooks';
@@ -57,6 +58,7 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
       <StageSlot rect={layout.tabBar}>
         <ModeTabs />
       </StageSlot>
+      <CountIn place={layout.card ?? layout.drum} />
     </LinearGradient>
   );
 }

@@ -3,8 +3,8 @@ import type { Device } from '@/services';
 import type { DrumKit, Strike } from '@/services/engine';
 
 import { createEmitter } from '../emitter';
-import { VELOCITY } from '../rhythm/velocity';
 import { createPlayerPool, type PlayerPool } from './player-pool';
+import { VELOCITY } from '../rhythm/velocity';
 
 /** With two players for the accompaniment, these make the 16 that Android can spare. */
 const DON_PLAYERS = 8;

@@ -4,8 +4,8 @@ import { decodeWav } from '@test/support/wav';
 
 import { Cancelled } from '../cancellation';
 import { range } from '../numbers';
-import { patternScore } from '../rhythm/patterns';
 import { withEngine } from './engine';
+import { patternScore } from '../rhythm/patterns';
 
 const TWO_SECOND_BAR = patternScore('straight', 120);
 const ANOTHER_BAR = patternScore('horse', 120);

@@ -5,9 +5,9 @@ import type { Mixer, Scheduler, Score, StartPoint } from '@/services/engine';
 
 import { onCancel, throwIfCancelled } from '../cancellation';
 import { createEmitter } from '../emitter';
-import { framesToMs } from '../rhythm/time';
 import { untilLoaded, untilPlaying, wasCutOff } from './player-status';
 import { createPositionTracker } from './position-tracker';
+import { framesToMs } from '../rhythm/time';
 
 export const MIX_FOLDER = 'mixes';
 

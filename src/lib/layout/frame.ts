@@ -13,7 +13,9 @@ export type Window = { width: number; height: number; insets: Edges };
 export type Frame = {
   /** Clear of the system's bars and cut-outs. */
   safe: Rect;
-  /** Where controls may stand. */
+  /** How far controls keep from the window's edges. */
+  margins: Edges;
+  /** The window less its margins. */
   content: Rect;
   /** The content's halves in landscape. They meet at the window's middle, where a hinge would be. */
   columns: [Rect, Rect] | null;
@@ -27,15 +29,22 @@ export function frameOf({ width, height, insets }: Window): Frame {
   const gap = height < SHORT_BELOW ? SPACE.xs : SPACE.sm;
   const side = width / (hasColumns ? 2 : 1) < NARROW_BELOW ? SPACE.sm : SPACE.sm + SPACE.xs;
   const least = isTabletOnItsSide ? SPACE.xl : 0;
-  const content = inset(window, {
+  const margins = {
     left: Math.max(least, insets.left + side),
     right: Math.max(least, insets.right + side),
     top: Math.max(least, insets.top, gap),
     bottom: Math.max(least, insets.bottom, gap),
-  });
+  };
+  const content = inset(window, margins);
 
   const gutter = isTabletOnItsSide ? SPACE.lg : SPACE.sm;
   const left = { ...content, width: width / 2 - gutter - content.left };
   const right = inset(content, { left: left.width + 2 * gutter });
-  return { safe: inset(window, insets), content, columns: hasColumns ? [left, right] : null, gap };
+  return {
+    safe: inset(window, insets),
+    margins,
+    content,
+    columns: hasColumns ? [left, right] : null,
+    gap,
+  };
 }

@@ -2,6 +2,7 @@ import { clamp, median } from '../numbers';
 
 export const MIN_TEMPO = 40;
 export const MAX_TEMPO = 240;
+export const DEFAULT_TEMPO = 90;
 
 export const HOLD_DELAY_MS = 400;
 export const HOLD_REPEAT_MS = 80;

@@ -7,6 +7,9 @@ export const TICKS_PER_BAR = BEATS_PER_BAR * TICKS_PER_BEAT;
 export const GRIDS = ['sixteenths', 'triplets'] as const;
 export type Grid = (typeof GRIDS)[number];
 
+export const QUANTISE_CHOICES = ['off', ...GRIDS] as const;
+export type Quantise = (typeof QUANTISE_CHOICES)[number];
+
 export const TICKS_PER_STEP: Record<Grid, number> = {
   sixteenths: TICKS_PER_BEAT / 4,
   triplets: TICKS_PER_BEAT / 3,

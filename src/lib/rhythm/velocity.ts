@@ -5,3 +5,7 @@ export const VELOCITY = {
   plain: 0.6,
   soft: 0.4,
 } as const;
+
+export function isSoft(velocity: number): boolean {
+  return velocity <= VELOCITY.soft;
+}

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { LoopExport } from '@/features/export/loop-export';
+import { useEnterInSilence } from '@/features/playback/use-enter';
+
+export default function ExportRoute(): ReactNode {
+  useEnterInSilence();
+  return <LoopExport />;
+}

@@ -1,0 +1,79 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/chip';
+import { Label } from '@/components/ui/label';
+import { SteppedSlider } from '@/components/ui/stepped-slider';
+import { DRUMS } from '@/constants/drums';
+import { nameOfDraft } from '@/features/loop/wording';
+import { totalFrames } from '@/lib/audio/score';
+import { formatDuration } from '@/lib/format';
+import { framesToMs } from '@/lib/rhythm/time';
+import { useAppSelector } from '@/store/hooks';
+
+import { ExportProgress } from './export-progress';
+import { ExportSheet } from './export-sheet';
+import type { WavJob } from './export-wav';
+import { wavFileName } from './file-name';
+import { mostRepeats, practicePassages } from './practice-track';
+
+/** Even the longest loop fits this many. */
+const SUGGESTED_REPEATS = 4;
+
+export function PracticeTrackExport(): ReactNode {
+  const { t } = useTranslation();
+  const [job, setJob] = useState<WavJob | null>(null);
+  return (
+    <ExportSheet title={t('practiceTrack.title')}>
+      {job ? <ExportProgress job={job} /> : <RepeatsForm onSubmit={setJob} />}
+    </ExportSheet>
+  );
+}
+
+function RepeatsForm({ onSubmit }: { onSubmit: (job: WavJob) => void }): ReactNode {
+  const { t } = useTranslation();
+  const draft = useAppSelector((state) => state.draft);
+  const [repeats, setRepeats] = useState(SUGGESTED_REPEATS);
+  const passages = practicePassages(draft.loop, repeats);
+  const duration = formatDuration(framesToMs(totalFrames(passages)));
+  const summary = t('practiceTrack.summary', { repeats, duration });
+  const drums = DRUMS.filter((drum) => draft.loop.tracks[drum].muted)
+    .map((drum) => t(`drums.${drum}`))
+    .join(t('practiceTrack.separator'));
+  const name = nameOfDraft(t, draft);
+  const fileName = wavFileName(
+    drums
+      ? t('practiceTrack.fileNameWithout', { name, drums })
+      : t('practiceTrack.fileName', { name }),
+  );
+  return (
+    <>
+      <Label size="small" tone="quiet">
+        {t('practiceTrack.note')}
+      </Label>
+      {drums !== '' && (
+        <Label size="small" bold>
+          {t('practiceTrack.without', { drums })}
+        </Label>
+      )}
+      <Label size="title" bold textAlign="center">
+        {summary}
+      </Label>
+      <SteppedSlider
+        label={t('practiceTrack.repeats')}
+        value={repeats}
+        min={1}
+        max={mostRepeats(draft.loop)}
+        step={1}
+        valueText={summary}
+        onSlide={setRepeats}
+        onChange={setRepeats}
+      />
+      <Chip
+        label={t('practiceTrack.make')}
+        isTinted
+        onPress={() => onSubmit({ passages, fileName })}
+      />
+    </>
+  );
+}

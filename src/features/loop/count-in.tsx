@@ -1,0 +1,82 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Theme, View, YStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/chip';
+import { Label } from '@/components/ui/label';
+import { Spinner } from '@/components/ui/spinner';
+import { FONT_SIZES } from '@/constants/fonts';
+import { stopPlayback } from '@/features/playback/controller';
+import { useHeardStep } from '@/features/playback/use-heard-step';
+import type { Rect } from '@/lib/layout/rect';
+import { beatMs, BEATS_PER_BAR } from '@/lib/rhythm/time';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { selectLoop } from './draft-slice';
+import { lengthInBars } from './wording';
+
+/** Lighter at the top, where the drum is. */
+const SHADE = ['rgba(0, 0, 0, 0.25)', 'rgba(0, 0, 0, 0.75)'] as const;
+
+/** Lies over the whole screen during a count-in, with the number in `place`. Touches pass through. */
+export function CountIn({ place }: { place: Rect }): ReactNode {
+  const isCountingIn = useAppSelector(
+    ({ playback }) => playback.source === 'take' && playback.state !== 'recording',
+  );
+  if (!isCountingIn) return null;
+  return (
+    <Theme name="dark">
+      <View position="absolute" inset={0} pointerEvents="none">
+        <LinearGradient colors={SHADE} style={StyleSheet.absoluteFill} />
+      </View>
+      <YStack
+        position="absolute"
+        {...place}
+        alignItems="center"
+        justifyContent="center"
+        gap="$sm"
+        pointerEvents="box-none"
+      >
+        <Count />
+        <CancelChip />
+      </YStack>
+    </Theme>
+  );
+}
+
+function Count(): ReactNode {
+  const { t } = useTranslation();
+  const { bars, tempo } = useAppSelector(selectLoop);
+  const drum = useAppSelector((state) => state.settings.currentDrum);
+  const beat = useHeardStep((heardMs) => Math.floor(heardMs / beatMs(tempo)));
+  return (
+    <YStack padding="$md" borderRadius="$card" backgroundColor="$surface" pointerEvents="none">
+      <View height={FONT_SIZES.poster} alignItems="center" justifyContent="center">
+        {beat === null || beat < 0 ? (
+          <Spinner tone="ink" />
+        ) : (
+          <Label testID="count-in" size="poster" bold>
+            {Math.max(1, BEATS_PER_BAR - beat)}
+          </Label>
+        )}
+      </View>
+      <Label bold textAlign="center">
+        {t('take.countIn', { drum: t(`drums.${drum}`), length: lengthInBars(t, bars) })}
+      </Label>
+    </YStack>
+  );
+}
+
+function CancelChip(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  // With the controls hidden it would lie on the drum, and Stop is in the corner anyway.
+  if (useAppSelector((state) => state.stage.areControlsHidden)) return null;
+  return (
+    <View paddingHorizontal={3} borderRadius="$capsule" backgroundColor="$surface">
+      <Chip label={t('common.cancel')} onPress={() => dispatch(stopPlayback())} />
+    </View>
+  );
+}
