@@ -3,8 +3,7 @@ import type { FileStore } from '@/services/files';
 import { memoryFiles } from './memory-files';
 
 /** Files in memory, with URIs that a browser can play and download. */
-export function createBlobFiles(): FileStore {
-  const contents = new Map<string, Uint8Array<ArrayBuffer>>();
+export function createBlobFiles(contents = new Map<string, Uint8Array<ArrayBuffer>>()): FileStore {
   const uris = new Map<string, string>();
   const files = memoryFiles(contents);
   return {

@@ -1,4 +1,4 @@
-export async function fetchBytes(uri: string): Promise<Uint8Array> {
+export async function fetchBytes(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const response = await fetch(uri);
   return new Uint8Array(await response.arrayBuffer());
 }

@@ -1,5 +1,5 @@
 import { sum } from '@/lib/numbers';
-import type { FileStore } from '@/services/files';
+import type { DocumentStore, FileReader, FileStore } from '@/services/files';
 
 function joined(chunks: Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(sum(chunks.map((chunk) => chunk.length)));
@@ -26,5 +26,32 @@ export function memoryFiles(contents: Map<string, Uint8Array>): Omit<FileStore, 
     removeFolder(folder) {
       for (const path of contents.keys()) if (path.startsWith(`${folder}/`)) contents.delete(path);
     },
+  };
+}
+
+export function readerOf(bytes: Uint8Array): FileReader {
+  return { size: bytes.length, read: (offset, length) => bytes.subarray(offset, offset + length) };
+}
+
+export function memoryDocuments(
+  contents: Map<string, Uint8Array>,
+): Pick<DocumentStore, 'exists' | 'list' | 'move' | 'inspect'> {
+  function bytesAt(path: string): Uint8Array {
+    const bytes = contents.get(path);
+    if (!bytes) throw new Error(`No file at ${path}`);
+    return bytes;
+  }
+
+  return {
+    exists: (path) => contents.has(path),
+    list: (folder) =>
+      [...contents.keys()]
+        .filter((path) => path.startsWith(`${folder}/`))
+        .map((path) => path.slice(folder.length + 1)),
+    async move(path, newPath) {
+      contents.set(newPath, bytesAt(path));
+      contents.delete(path);
+    },
+    inspect: (path, look) => look(readerOf(bytesAt(path))),
   };
 }

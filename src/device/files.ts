@@ -1,6 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import type { FileStore } from '@/services/files';
+import type { DocumentStore, FileStore } from '@/services/files';
 
 function deleteIfPresent(entry: File | Directory): void {
   try {
@@ -25,3 +25,34 @@ function fileStoreIn(root: Directory): FileStore {
 }
 
 export const cache = fileStoreIn(Paths.cache);
+
+const documentAt = (path: string): File => new File(Paths.document, path);
+
+export const documents: DocumentStore = {
+  ...fileStoreIn(Paths.document),
+  exists: (path) => documentAt(path).exists,
+  list(folder) {
+    const directory = new Directory(Paths.document, folder);
+    return directory.exists ? directory.list().map(({ name }) => name) : [];
+  },
+  freeBytes: () => Paths.availableDiskSpace,
+  async copyFrom(uri, path) {
+    documentAt(path).parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(uri).copy(documentAt(path));
+  },
+  move: (path, newPath) => documentAt(path).move(documentAt(newPath)),
+  inspect(path, look) {
+    const handle = documentAt(path).open(FileMode.ReadOnly);
+    const size = handle.size ?? 0;
+    function read(offset: number, length: number): Uint8Array {
+      if (offset >= size) return new Uint8Array();
+      handle.offset = offset;
+      return handle.readBytes(Math.min(length, size - offset));
+    }
+    try {
+      return look({ size, read });
+    } finally {
+      handle.close();
+    }
+  },
+};

@@ -61,4 +61,25 @@ export type DrumKit = {
   onFailure: Subscribe;
 };
 
-export type Engine = { drumKit: DrumKit; mixer: Mixer; scheduler: Scheduler };
+/** After any of these the player has to be stopped, or the system may start it again. */
+export type SongEnding = 'finished' | 'interrupted' | 'failed';
+
+/** Plays one imported file at a time. Its promises settle as the scheduler's do. */
+export type SongPlayer = {
+  play(uri: string, fromMs: number): Promise<void>;
+  pause(): void;
+  resume(): Promise<void>;
+  stop(): void;
+  seek(positionMs: number): void;
+  setVolume(volume: number): void;
+  setRate(rate: number): void;
+  onProgress: Subscribe<number>;
+  onEnding: Subscribe<SongEnding>;
+};
+
+export type Engine = {
+  drumKit: DrumKit;
+  mixer: Mixer;
+  scheduler: Scheduler;
+  songPlayer: SongPlayer;
+};

@@ -1,5 +1,7 @@
 import type { i18n } from 'i18next';
 
+import { wireBacking } from '@/features/backing/playback';
+import { sweepStrayCopies } from '@/features/backing/sweep';
 import { wireDrum } from '@/features/drum/wiring';
 import { EXPORT_FOLDER } from '@/features/export/export-wav';
 import { wireJiuchi } from '@/features/jiuchi/playback';
@@ -8,9 +10,11 @@ import { wireLoop } from '@/features/loop/playback';
 import { wireNotices } from '@/features/notices/wiring';
 import { wirePlayback } from '@/features/playback/wiring';
 import { addExamplesOnce } from '@/features/projects/first-launch';
+import { wireProjects } from '@/features/projects/wiring';
 import { wireLanguage } from '@/features/settings/language';
 import { keepSettings } from '@/features/settings/storage';
 import { wireAutoHide } from '@/features/stage/auto-hide';
+import { wireVideo } from '@/features/video/wiring';
 import { MIX_FOLDER } from '@/lib/audio/scheduler';
 import { oneAtATime } from '@/lib/cancellation';
 import { createRecords } from '@/lib/storage/records';
@@ -26,6 +30,13 @@ export type RunningApp = {
   ready: Promise<void>;
 };
 
+/** Removes the files that the last run left behind. What fails is tried again next time. */
+function sweep(wiring: Wiring): void {
+  wiring.cache.removeFolder(MIX_FOLDER);
+  wiring.cache.removeFolder(EXPORT_FOLDER);
+  sweepStrayCopies(wiring).catch(() => undefined);
+}
+
 async function wireFeatures(wiring: Wiring): Promise<void> {
   wireNotices(wiring);
   wirePlayback(wiring);
@@ -33,17 +44,16 @@ async function wireFeatures(wiring: Wiring): Promise<void> {
   wireLanguage(wiring);
   wireDrum(wiring);
   wireJiuchi(wiring);
+  wireBacking(wiring);
+  wireVideo(wiring);
   wireLoop(wiring);
+  wireProjects(wiring);
   wireAutoHide(wiring);
   await Promise.all([keepDraft(wiring), addExamplesOnce(wiring)]);
 }
 
 /** Starts everything but the screens. */
 export function launch(services: Services): RunningApp {
-  // What the last run left behind.
-  services.cache.removeFolder(MIX_FOLDER);
-  services.cache.removeFolder(EXPORT_FOLDER);
-
   const translator = createTranslator();
   const { store, wiring } = createStore({
     ...services,
@@ -51,5 +61,6 @@ export function launch(services: Services): RunningApp {
     records: createRecords(services.storage),
     translator,
   });
+  sweep(wiring);
   return { services, store, translator, ready: wireFeatures(wiring) };
 }

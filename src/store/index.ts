@@ -9,25 +9,35 @@ import {
 } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
 
+import { songs } from '@/features/backing/collection';
+import { backingSlice } from '@/features/backing/slice';
 import { draftSlice } from '@/features/loop/draft-slice';
 import { takeSlice } from '@/features/loop/take-slice';
 import { noticesSlice } from '@/features/notices/slice';
 import { playbackSlice } from '@/features/playback/slice';
-import { projectsSlice } from '@/features/projects/slice';
+import { projects } from '@/features/projects/collection';
+import { savingSlice } from '@/features/projects/saving-slice';
 import { settingsSlice } from '@/features/settings/slice';
 import { stageSlice } from '@/features/stage/slice';
+import { videos } from '@/features/video/collection';
+import { videoSlice } from '@/features/video/slice';
 import type { OneAtATime } from '@/lib/cancellation';
 import type { Records } from '@/lib/storage/records';
 import type { Services } from '@/services';
 
 const reducer = combineSlices(
+  backingSlice,
   draftSlice,
   noticesSlice,
   playbackSlice,
-  projectsSlice,
+  projects,
+  savingSlice,
   settingsSlice,
+  songs,
   stageSlice,
   takeSlice,
+  videos,
+  videoSlice,
 );
 
 /** Redux's extra argument: the services, and what the app builds on them. */

@@ -15,11 +15,13 @@ export type ChoiceProps<Value> = {
 
 export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
   const { label, options, value, nameOf, onChange } = props;
+  // Six never fit on one row, so they make two even ones.
+  const minWidth = options.length > 5 ? '30%' : undefined;
   return (
     <XStack role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$xs">
       {options.map((option) => (
         // The limit keeps a chip that wraps to a row of its own from filling it.
-        <XStack key={String(option)} flexGrow={1} maxWidth="40%">
+        <XStack key={String(option)} flexGrow={1} minWidth={minWidth} maxWidth="40%">
           <Chip
             role="radio"
             label={nameOf(option)}

@@ -1,34 +1,38 @@
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal, View } from 'tamagui';
 
-import { SHADOWS, SPACE, WIDEST_CARD } from '@/constants/metrics';
+import { SHADOWS, WIDEST_CARD } from '@/constants/metrics';
+import { useFrame } from '@/hooks/use-frame';
 
 import { AlertText } from './alert-text';
 
 const ABOVE_SHEETS = 1_000_000;
 
 export function Toast({ message }: { message: string }): ReactNode {
-  const insets = useSafeAreaInsets();
+  const { columns, content } = useFrame();
+  // Over the header, where it hides neither a sheet's buttons nor the video beside it.
+  const { left, top, width } = columns?.[0] ?? content;
   return (
     <Portal zIndex={ABOVE_SHEETS}>
       <View
         position="absolute"
-        left="$md"
-        right="$md"
-        bottom={insets.bottom + SPACE.md}
+        left={left}
+        top={top}
+        width={width}
         alignItems="center"
         pointerEvents="none"
       >
         <View
           maxWidth={WIDEST_CARD}
           paddingHorizontal="$lg"
-          paddingVertical={12}
+          paddingVertical="$xs"
+          minHeight="$touch"
+          justifyContent="center"
           borderRadius="$card"
           backgroundColor="$night"
           boxShadow={SHADOWS.floating}
         >
-          <AlertText tone="onNight" textAlign="center">
+          <AlertText size="small" bold tone="onNight" textAlign="center">
             {message}
           </AlertText>
         </View>

@@ -34,9 +34,6 @@ function RepeatsForm({ onSubmit }: { onSubmit: (job: WavJob) => void }): ReactNo
   const { t } = useTranslation();
   const draft = useAppSelector((state) => state.draft);
   const [repeats, setRepeats] = useState(SUGGESTED_REPEATS);
-  const passages = practicePassages(draft.loop, repeats);
-  const duration = formatDuration(framesToMs(totalFrames(passages)));
-  const summary = t('practiceTrack.summary', { repeats, duration });
   const drums = DRUMS.filter((drum) => draft.loop.tracks[drum].muted)
     .map((drum) => t(`drums.${drum}`))
     .join(t('practiceTrack.separator'));
@@ -46,6 +43,15 @@ function RepeatsForm({ onSubmit }: { onSubmit: (job: WavJob) => void }): ReactNo
       ? t('practiceTrack.fileNameWithout', { name, drums })
       : t('practiceTrack.fileName', { name }),
   );
+
+  function describe(count: number): string {
+    const frames = totalFrames(practicePassages(draft.loop, count));
+    return t('practiceTrack.summary', {
+      repeats: count,
+      duration: formatDuration(framesToMs(frames)),
+    });
+  }
+
   return (
     <>
       <Label size="small" tone="quiet">
@@ -56,23 +62,20 @@ function RepeatsForm({ onSubmit }: { onSubmit: (job: WavJob) => void }): ReactNo
           {t('practiceTrack.without', { drums })}
         </Label>
       )}
-      <Label size="title" bold textAlign="center">
-        {summary}
-      </Label>
+
       <SteppedSlider
         label={t('practiceTrack.repeats')}
         value={repeats}
         min={1}
         max={mostRepeats(draft.loop)}
         step={1}
-        valueText={summary}
-        onSlide={setRepeats}
+        textOf={describe}
         onChange={setRepeats}
       />
       <Chip
         label={t('practiceTrack.make')}
         isTinted
-        onPress={() => onSubmit({ passages, fileName })}
+        onPress={() => onSubmit({ passages: practicePassages(draft.loop, repeats), fileName })}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { noticeShown } from '@/features/notices/slice';
-import { stopPlayback } from '@/features/playback/controller';
+import { stopSource } from '@/features/playback/controller';
 import { useServices } from '@/services/context';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -44,7 +44,7 @@ export function useExport(job: WavJob): Export {
 
   useEffect(() => {
     void dispatch(exportWav(job, setProgress)).then((outcome) => finish(outcome));
-    return () => dispatch(stopPlayback());
+    return () => dispatch(stopSource('export'));
   }, [job, attempt, dispatch]);
 
   return {

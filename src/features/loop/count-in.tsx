@@ -57,7 +57,7 @@ function Count(): ReactNode {
         {beat === null || beat < 0 ? (
           <Spinner tone="ink" />
         ) : (
-          <Label testID="count-in" size="poster" bold>
+          <Label testID="count-in" size="poster" bold marginBottom="$lg">
             {Math.max(1, BEATS_PER_BAR - beat)}
           </Label>
         )}
@@ -74,9 +74,5 @@ function CancelChip(): ReactNode {
   const dispatch = useAppDispatch();
   // With the controls hidden it would lie on the drum, and Stop is in the corner anyway.
   if (useAppSelector((state) => state.stage.areControlsHidden)) return null;
-  return (
-    <View paddingHorizontal={3} borderRadius="$capsule" backgroundColor="$surface">
-      <Chip label={t('common.cancel')} onPress={() => dispatch(stopPlayback())} />
-    </View>
-  );
+  return <Chip label={t('common.cancel')} isTinted onPress={() => dispatch(stopPlayback())} />;
 }

@@ -1,4 +1,4 @@
-import { hasFields, isBoolean, isNullOr, isText } from '@/lib/storage/guards';
+import { hasFields, isBoolean, isNullOr, isText } from '@/lib/guards';
 import type { Wiring } from '@/store';
 
 import { type Draft, draftUpdated, emptyDraft } from './draft-slice';

@@ -18,7 +18,9 @@ export function HitMark({ zone, velocity, size }: HitMarkProps): ReactNode {
       testID={`${zone}-mark`}
       style={[
         { width: size, height: size, borderRadius: size / 2 },
-        zone === 'don' ? { backgroundColor: don } : { borderColor: ka, borderWidth: 1 + size / 12 },
+        zone === 'don'
+          ? { backgroundColor: don }
+          : { borderColor: ka, borderWidth: Math.round(1 + size / 12) },
         isSoft(velocity) && { transform: [{ scale: SOFT_SCALE }] },
       ]}
     />

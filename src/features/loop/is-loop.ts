@@ -1,6 +1,4 @@
 import { ZONES } from '@/constants/drums';
-import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
-import { TICKS_PER_BAR } from '@/lib/rhythm/time';
 import {
   hasFields,
   isBoolean,
@@ -9,7 +7,9 @@ import {
   isListOf,
   isNullOr,
   isOneOf,
-} from '@/lib/storage/guards';
+} from '@/lib/guards';
+import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
+import { TICKS_PER_BAR } from '@/lib/rhythm/time';
 
 import { BACKINGS, BAR_COUNTS, type Hit, type Loop, type Track } from './model';
 

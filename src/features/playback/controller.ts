@@ -23,6 +23,12 @@ export function stopPlayback(): AppThunk {
   };
 }
 
+export function stopSource(source: Source): AppThunk {
+  return (dispatch, getState) => {
+    if (getState().playback.source === source) dispatch(stopPlayback());
+  };
+}
+
 /** Stops whatever was playing. The signal aborts when this source must stop in its turn. */
 export function claimPlayback(source: Source): AppThunk<AbortSignal> {
   return (dispatch, _, { accompaniment }) => {

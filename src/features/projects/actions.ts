@@ -7,8 +7,8 @@ import { stopPlayback } from '@/features/playback/controller';
 import { uniqueName } from '@/lib/names';
 import type { AppThunk } from '@/store';
 
-import { type Project, savingChanged } from './slice';
-import { readProjects, storeProject } from './storage';
+import { type Project, projects } from './collection';
+import { savingBegan, savingEnded } from './saving-slice';
 
 const now = (): string => new Date().toISOString();
 
@@ -26,10 +26,10 @@ function newProject(name: string, loop: Loop, others: Project[]): Project {
 /** Ignores the second half of a double tap, which would otherwise make a second project. */
 function unlessSaving(save: AppThunk<Promise<boolean>>): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    if (getState().projects.isSaving) return false;
-    dispatch(savingChanged(true));
+    if (getState().isSaving) return false;
+    dispatch(savingBegan());
     const isStored = await dispatch(save);
-    dispatch(savingChanged(false));
+    dispatch(savingEnded());
     return isStored;
   };
 }
@@ -40,9 +40,9 @@ function unlessSaving(save: AppThunk<Promise<boolean>>): AppThunk<Promise<boolea
  */
 export function saveDraft(name: string, { asCopy = false } = {}): AppThunk<Promise<boolean>> {
   return unlessSaving(async (dispatch, getState) => {
-    if (!(await dispatch(readProjects()))) return false;
+    if (!(await dispatch(projects.read()))) return false;
     const { loop, sourceId } = getState().draft;
-    const { saved } = getState().projects;
+    const saved = getState().projects.items;
     const source = saved.find(({ id }) => id === sourceId);
     const project =
       source?.name === name && !asCopy
@@ -50,7 +50,7 @@ export function saveDraft(name: string, { asCopy = false } = {}): AppThunk<Promi
         : newProject(name, loop, saved);
 
     dispatch(draftUpdated({ sourceId: project.id, isEdited: true }));
-    if (!(await dispatch(storeProject(project)))) return false;
+    if (!(await dispatch(projects.put(project)))) return false;
     const { draft } = getState();
     if (draft.loop === loop && draft.sourceId === project.id)
       dispatch(draftUpdated({ isEdited: false }));
@@ -64,24 +64,27 @@ export function duplicateProject({
   loop,
 }: Pick<Project, 'name' | 'loop'>): AppThunk<Promise<boolean>> {
   return unlessSaving(async (dispatch, getState) => {
-    if (!(await dispatch(readProjects()))) return false;
-    return dispatch(storeProject(newProject(name, loop, getState().projects.saved)));
+    if (!(await dispatch(projects.read()))) return false;
+    return dispatch(projects.put(newProject(name, loop, getState().projects.items)));
   });
 }
 
 export function renameProject(project: Project, name: string): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
-    const others = getState().projects.saved.filter(({ id }) => id !== project.id);
-    return dispatch(storeProject({ ...project, name: freeName(name, others), updatedAt: now() }));
+    const others = getState().projects.items.filter(({ id }) => id !== project.id);
+    return dispatch(projects.put({ ...project, name: freeName(name, others), updatedAt: now() }));
   };
 }
 
 /** Replaces the Draft with a project, or with a new loop at the practice tempo. */
 export function openInDraft(chosen: Project | 'new'): AppThunk {
   return (dispatch, getState) => {
-    const { projects, settings } = getState();
+    const {
+      projects: { items },
+      settings,
+    } = getState();
     // Looked up again, because the Draft may have been saved over it since it was chosen.
-    const project = projects.saved.find(({ id }) => chosen !== 'new' && id === chosen.id);
+    const project = items.find(({ id }) => chosen !== 'new' && id === chosen.id);
     const draft = project
       ? { name: project.name, sourceId: project.id, isEdited: false, loop: project.loop }
       : emptyDraft(settings.tempo);

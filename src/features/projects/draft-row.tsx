@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/ui/group';
 import { ListRow } from '@/components/ui/list-row';
 import { MoreButton } from '@/components/ui/more-button';
+import { RowMenu } from '@/components/ui/row-menu';
 import { useSheet } from '@/components/ui/use-sheet';
 import type { Draft } from '@/features/loop/draft-slice';
 import { nameOfDraft } from '@/features/loop/wording';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { duplicateProject, openInDraft, saveDraft } from './actions';
-import { RowMenu } from './row-menu';
 
 function describe(t: TFunction, draft: Draft): string {
   if (draft.sourceId === null)

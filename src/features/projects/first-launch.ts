@@ -1,8 +1,7 @@
 import type { Wiring } from '@/store';
 
+import { type Project, projects } from './collection';
 import { EXAMPLES } from './examples';
-import type { Project } from './slice';
-import { projectKey } from './storage';
 
 /** Only its presence counts, so that examples stay deleted even if this record is damaged. */
 const MARKER_KEY = 'examples-added';
@@ -11,10 +10,10 @@ async function addExamples({ records, storage, translator }: Wiring): Promise<vo
   const now = new Date().toISOString();
   for (const { id, loop } of EXAMPLES) {
     // An earlier launch may have got this far, and the user may have edited what it added.
-    if ((await storage.get(projectKey(id))) !== null) continue;
+    if ((await storage.get(projects.keyOf(id))) !== null) continue;
     const name = translator.t(`projects.examples.${id}`);
     const project: Project = { id, name, createdAt: now, updatedAt: now, loop };
-    if (!(await records.write(projectKey(id), project))) return;
+    if (!(await records.write(projects.keyOf(id), project))) return;
   }
   await records.write(MARKER_KEY, true);
 }

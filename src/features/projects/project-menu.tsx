@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SheetProps } from '@/components/ui/bottom-sheet';
+import { RowMenu } from '@/components/ui/row-menu';
 import { useAppDispatch } from '@/store/hooks';
 
 import { duplicateProject, renameProject } from './actions';
-import { RowMenu } from './row-menu';
-import type { Project } from './slice';
-import { deleteProject } from './storage';
+import { type Project, projects } from './collection';
 
 type ProjectMenuProps = SheetProps & { project: Project; onOpen: () => void };
 
@@ -23,7 +22,7 @@ export function ProjectMenu({ project, ...menu }: ProjectMenuProps): ReactNode {
       deleteQuestion={{ title: t('common.deleteNamed', { name }), note: t('projects.deleteNote') }}
       onRename={(newName) => dispatch(renameProject(project, newName))}
       onDuplicate={() => dispatch(duplicateProject(project))}
-      onDelete={() => dispatch(deleteProject(project))}
+      onDelete={() => dispatch(projects.remove(project.id))}
     />
   );
 }

@@ -7,7 +7,7 @@ import { MoreButton } from '@/components/ui/more-button';
 import { lengthInBars } from '@/features/loop/wording';
 import { formatDay } from '@/lib/format';
 
-import type { Project } from './slice';
+import type { Project } from './collection';
 
 // The rows are separate views that together look like one group.
 const JOINED_ABOVE = { paddingTop: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 };

@@ -3,21 +3,20 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
+import { EmptyList } from '@/components/ui/empty-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Group, GroupTitle } from '@/components/ui/group';
 import { List } from '@/components/ui/list';
 import { Page } from '@/components/ui/page';
-import { Spinner } from '@/components/ui/spinner';
 import { useSheet } from '@/components/ui/use-sheet';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { openInDraft } from './actions';
+import { type Project, projects } from './collection';
 import { DraftRow } from './draft-row';
 import { ProjectMenu } from './project-menu';
 import { ProjectRow } from './project-row';
-import type { Project } from './slice';
-import { readProjects } from './storage';
 import { UnsavedSheet } from './unsaved-sheet';
 
 export function ProjectsScreen(): ReactNode {
@@ -25,13 +24,13 @@ export function ProjectsScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const dispatch = useAppDispatch();
-  const projects = useAppSelector((state) => state.projects.saved);
+  const saved = useAppSelector((state) => state.projects.items);
   const isDraftEdited = useAppSelector((state) => state.draft.isEdited);
   const isOverEditor = useAppSelector((state) => state.playback.mode === 'loop');
   const [chosen, setChosen] = useState<Project | 'new'>('new');
   const [menu, openMenu] = useSheet();
   const [unsavedSheet, askAboutUnsaved] = useSheet();
-  useEffect(() => void dispatch(readProjects()), [dispatch]);
+  useEffect(() => void dispatch(projects.read()), [dispatch]);
 
   const showEditor = (): void => (isOverEditor ? goBack() : router.dismissTo('/loop'));
 
@@ -57,7 +56,7 @@ export function ProjectsScreen(): ReactNode {
       action={<Chip icon="add" label={t('projects.new')} isTinted onPress={() => open('new')} />}
     >
       <List
-        data={projects}
+        data={saved}
         ListHeaderComponent={
           <>
             <DraftRow onOpen={showEditor} />
@@ -69,7 +68,7 @@ export function ProjectsScreen(): ReactNode {
           <ProjectRow
             project={item}
             isFirst={index === 0}
-            isLast={index === projects.length - 1}
+            isLast={index === saved.length - 1}
             onOpen={() => open(item)}
             onMore={() => showMenu(item)}
           />
@@ -87,13 +86,9 @@ function NoProjects(): ReactNode {
   const reading = useAppSelector((state) => state.projects.reading);
   return (
     <Group padding="$md">
-      {reading === 'pending' && <Spinner />}
-      {reading === 'done' && <EmptyState icon="repeat-outline" message={t('projects.none')} />}
-      {reading === 'failed' && (
-        <EmptyState icon="alert-circle-outline" message={t('projects.loadFailed')}>
-          <Chip label={t('common.tryAgain')} onPress={() => dispatch(readProjects())} />
-        </EmptyState>
-      )}
+      <EmptyList reading={reading} onRetry={() => dispatch(projects.read())}>
+        <EmptyState icon="repeat-outline" message={t('projects.none')} />
+      </EmptyList>
     </Group>
   );
 }

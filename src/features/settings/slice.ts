@@ -15,6 +15,7 @@ export type Settings = {
   tempo: number;
   lastPattern: Pattern;
   jiuchiVolume: number;
+  songVolume: number;
   quantise: Quantise;
 };
 
@@ -26,6 +27,7 @@ const FIRST_LAUNCH: Settings = {
   tempo: DEFAULT_TEMPO,
   lastPattern: 'straight',
   jiuchiVolume: 0.8,
+  songVolume: 0.8,
   quantise: 'off',
 };
 

@@ -1,8 +1,8 @@
 import { DRUMS } from '@/constants/drums';
+import { hasFields, isBoolean, isIntegerIn, isLevel, isOneOf } from '@/lib/guards';
 import { PATTERNS } from '@/lib/rhythm/patterns';
 import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
 import { QUANTISE_CHOICES } from '@/lib/rhythm/time';
-import { hasFields, isBoolean, isIntegerIn, isLevel, isOneOf } from '@/lib/storage/guards';
 import type { Wiring } from '@/store';
 
 import { LANGUAGE_CHOICES, type Settings, settingsChanged } from './slice';
@@ -17,6 +17,7 @@ const isSettings = hasFields<Settings>({
   tempo: isIntegerIn(MIN_TEMPO, MAX_TEMPO),
   lastPattern: isOneOf(PATTERNS),
   jiuchiVolume: isLevel,
+  songVolume: isLevel,
   quantise: isOneOf(QUANTISE_CHOICES),
 });
 

@@ -7,7 +7,10 @@ import { CardSizeContext } from '@/components/ui/control-card';
 import { Drum } from '@/features/drum/drum';
 import { DrumVolume } from '@/features/drum/drum-volume';
 import { CountIn } from '@/features/loop/count-in';
+import { selectVideoTurn } from '@/features/video/links';
+import { VideoPane } from '@/features/video/video-pane';
 import { useColours } from '@/hooks/use-colours';
+import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useSize } from '@/hooks/use-size';
 import { useAppSelector } from '@/store/hooks';
 
@@ -26,15 +29,17 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const mode = useAppSelector((state) => state.playback.mode);
   const areControlsHidden = useAppSelector((state) => state.stage.areControlsHidden);
+  const videoTurn = useAppSelector(selectVideoTurn);
+  const keyboardHeight = useKeyboardHeight();
   const layout = layOutStage({
     width,
     height,
     insets,
     mode,
     areControlsHidden,
-    videoTurn: 'links',
+    videoTurn,
     fontScale: window.fontScale,
-    keyboardHeight: 0,
+    keyboardHeight,
   });
 
   return (
@@ -48,6 +53,9 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
       <Drum left={layout.drum.left} top={layout.drum.top} diameter={layout.drum.width} />
       <StageSlot rect={layout.header}>
         {areControlsHidden ? <HiddenControlsHeader /> : <StageHeader />}
+      </StageSlot>
+      <StageSlot rect={layout.player}>
+        {mode === 'video' && <VideoPane isOnScreen={layout.player !== undefined} />}
       </StageSlot>
       <StageSlot rect={layout.volume}>
         <DrumVolume />

@@ -6,9 +6,9 @@ import { createEmitter } from '../emitter';
 import { createPlayerPool, type PlayerPool } from './player-pool';
 import { VELOCITY } from '../rhythm/velocity';
 
-/** With two players for the accompaniment, these make the 16 that Android can spare. */
+/** With two for the accompaniment and one to check an import, these make Android's 16 players. */
 const DON_PLAYERS = 8;
-const KA_PLAYERS = 6;
+const KA_PLAYERS = 5;
 
 export function createDrumKit(device: Pick<Device, 'audio' | 'clock' | 'sounds'>): DrumKit {
   const { audio, clock, sounds } = device;

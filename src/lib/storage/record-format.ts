@@ -1,4 +1,4 @@
-import type { Guard } from './guards';
+import type { Guard } from '../guards';
 
 /** Raising it takes a migration here, so that every older record still opens. */
 const FORMAT_VERSION = 1;

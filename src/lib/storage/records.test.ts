@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { createFakeStorage, everyWrite, nothing } from '@test/fakes/storage';
 import { settled } from '@test/support/headless';
 
-import { isText } from './guards';
+import { isText } from '../guards';
 import { encodeRecord } from './record-format';
 import { createRecords } from './records';
 

@@ -2,8 +2,8 @@ import type { KeyValueStorage } from '@/services/storage';
 import type { Subscribe } from '@/services/subscription';
 
 import { createEmitter } from '../emitter';
+import type { Guard } from '../guards';
 import { createQueue } from '../queue';
-import type { Guard } from './guards';
 import { decodeRecord, encodeRecord } from './record-format';
 
 const SET_ASIDE_PREFIX = 'set-aside/';

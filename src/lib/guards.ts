@@ -1,4 +1,4 @@
-/** Checks that stored data has the type that the app expects. */
+/** Checks that data from outside the app's memory has the type that the app expects. */
 export type Guard<Value> = (value: unknown) => value is Value;
 
 export const isText: Guard<string> = (value) => typeof value === 'string';
@@ -16,6 +16,8 @@ export function isIntegerIn(min: number, max: number): Guard<number> {
   const isInRange = isNumberIn(min, max);
   return (value): value is number => Number.isInteger(value) && isInRange(value);
 }
+
+export const isWholeNumber: Guard<number> = isIntegerIn(0, Number.MAX_SAFE_INTEGER);
 
 /** A volume or a velocity. */
 export const isLevel: Guard<number> = isNumberIn(0, 1);

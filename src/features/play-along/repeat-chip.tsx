@@ -1,0 +1,45 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/chip';
+import { noticeShown } from '@/features/notices/slice';
+import { formatDuration } from '@/lib/format';
+import type { RootState } from '@/store';
+import { useAppStore } from '@/store/hooks';
+
+import { type Practice, withNextMark } from './practice';
+
+type RepeatChipProps = {
+  practice: Practice;
+  /** Read only on a press, so that the chip does not render as the position moves. */
+  selectPositionMs: (state: RootState) => number;
+  onChange: (practice: Practice) => void;
+};
+
+function wording(t: TFunction, { fromMs, toMs }: Practice): { text: string; label: string } {
+  if (fromMs === null) return { text: 'A–B', label: t('playAlong.markStart') };
+  if (toMs === null) return { text: `${formatDuration(fromMs)}–B`, label: t('playAlong.markEnd') };
+  const marks = `${formatDuration(fromMs)}–${formatDuration(toMs)}`;
+  return { text: marks, label: t('playAlong.clear', { marks }) };
+}
+
+export function RepeatChip({ practice, selectPositionMs, onChange }: RepeatChipProps): ReactNode {
+  const { t } = useTranslation();
+  const store = useAppStore();
+
+  function mark(): void {
+    const marked = withNextMark(practice, selectPositionMs(store.getState()));
+    if (marked) onChange(marked);
+    else store.dispatch(noticeShown({ message: 'repeatTooShort' }));
+  }
+
+  return (
+    <Chip
+      {...wording(t, practice)}
+      icon={practice.toMs === null ? undefined : 'close'}
+      isTinted={practice.fromMs !== null}
+      onPress={mark}
+    />
+  );
+}
