@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useEnterInSilence } from '@/features/playback/use-enter';
-import { ProjectsScreen } from '@/features/projects/projects-screen';
+import { ProjectsPage } from '@/features/projects/projects-page';
 
 export default function ProjectsRoute(): ReactNode {
   useEnterInSilence();
-  return <ProjectsScreen />;
+  return <ProjectsPage />;
 }

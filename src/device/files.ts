@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { DocumentStore, FileStore } from '@/services/files';
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
   try {
     if (entry.exists) entry.delete();
   } catch {

@@ -231,6 +231,72 @@ export const en = {
     placeholder: 'Your video plays here',
     addOffline: 'Offline. Connect to add a video.',
   },
+  meter: {
+    title: 'Timing meter',
+    note: 'Each hit is measured against the nearest of these steps. Under Swing, eighths are swung.',
+    grids: { off: 'Off', beats: 'Beats', eighths: '1/8', sixteenths: '1/16' },
+    early: 'Early',
+    late: 'Late',
+    summary: {
+      early: '{{percent}}% on time, {{ms}} ms early on average',
+      late: '{{percent}}% on time, {{ms}} ms late on average',
+      even: '{{percent}}% on time, neither early nor late',
+      steady: '{{percent}}% steady',
+    },
+    calibrate: 'Calibrate',
+  },
+  calibration: {
+    title: 'Timing calibration',
+    how: 'Close your eyes and tap with the click. Use the speaker or headphones that you practise with.',
+    pad: 'Tap pad',
+    start: 'Start',
+    startNote: 'Tap here to hear the click',
+    ofTaps: 'of {{taps}} taps',
+    done: 'Calibrated',
+    doneNote: 'Tap to measure again',
+    scattered: 'Try again',
+    scatteredNote: 'Those taps were too scattered to measure',
+    delay: 'Delay',
+    ms: '{{ms}} ms',
+    notSet: 'Not set',
+    reset: 'Reset',
+  },
+  settings: {
+    title: 'Settings',
+    language: 'Language',
+    languages: { system: 'System', ja: '日本語', en: 'English' },
+    playing: 'Playing',
+  },
+  about: {
+    title: 'About and credits',
+    appName: 'Uchikomi',
+    subtitle: 'Taiko Drum Practice',
+    version: 'Version {{version}}',
+    privacy: {
+      title: 'What stays on this device',
+      text: 'Your projects, imported audio, links and settings stay on this device. Nothing is uploaded or backed up, so deleting the app deletes them. A WAV leaves only when you share it. The microphone is never used.',
+    },
+    video: {
+      title: 'Video',
+      text: "Videos play in YouTube's own player, which is the app's only use of the internet. That player may show adverts.",
+    },
+    sounds: {
+      title: 'Sounds',
+      text: 'The drum sounds and the click were synthesised for this app. They contain no recordings.',
+    },
+    licences: {
+      title: 'Licences',
+      text: 'Font: Zen Kaku Gothic New, © 2022 The Zen Kaku Gothic Project Authors, under the SIL Open Font License 1.1.\n\nIcons: Ionicons, © Ionic, under the MIT License.',
+    },
+  },
+  deadEnd: {
+    notFound: { title: 'Nothing here', text: "That link doesn't lead to any part of Uchikomi." },
+    crashed: {
+      title: 'Something went wrong',
+      text: 'This screen stopped working. Your projects and your Draft are safe.',
+    },
+    back: 'Back to the drum',
+  },
   // END
 } as const;
 

@@ -234,5 +234,71 @@ export const ja: Strings = {
     placeholder: 'ここに動画が表示されます',
     addOffline: 'オフラインのため追加できません',
   },
+  meter: {
+    title: 'タイミング判定',
+    note: '選んだ音符を基準に、一打ごとのずれを判定します。スイングでは8分音符が跳ねたリズムになります。',
+    grids: { off: 'オフ', beats: '4分', eighths: '8分', sixteenths: '16分' },
+    early: '早い',
+    late: '遅い',
+    summary: {
+      early: '正確さ{{percent}}%、平均{{ms}} ms走り気味',
+      late: '正確さ{{percent}}%、平均{{ms}} ms遅れ気味',
+      even: '正確さ{{percent}}%、平均のずれなし',
+      steady: '安定度{{percent}}%',
+    },
+    calibrate: '補正する',
+  },
+  calibration: {
+    title: 'タイミング補正',
+    how: '目を閉じて、クリック音に合わせてタップしてください。ふだんの練習と同じスピーカーやイヤホンで測ります。',
+    pad: 'タップパッド',
+    start: 'スタート',
+    startNote: 'タップすると音が鳴ります',
+    ofTaps: '/ {{taps}}回',
+    done: '補正しました',
+    doneNote: 'タップで測り直せます',
+    scattered: 'もう一度',
+    scatteredNote: 'ばらつきが大きく、測れませんでした',
+    delay: '遅延',
+    ms: '{{ms}} ms',
+    notSet: '未設定',
+    reset: 'リセット',
+  },
+  settings: {
+    title: '設定',
+    language: '言語',
+    languages: { system: 'システム', ja: '日本語', en: 'English' },
+    playing: '演奏',
+  },
+  about: {
+    title: 'このアプリについて',
+    appName: '打ち込み',
+    subtitle: '和太鼓の練習アプリ',
+    version: 'バージョン {{version}}',
+    privacy: {
+      title: 'データの保存について',
+      text: 'プロジェクト、取り込んだ音源、リンク、設定は、この端末の中だけに保存されます。送信もバックアップもされないため、アプリを削除すると失われます。WAVが端末の外に出るのは、共有したときだけです。マイクは使用しません。',
+    },
+    video: {
+      title: '動画について',
+      text: '動画はYouTubeのプレーヤーで再生します。このアプリが通信するのは動画の再生時だけです。プレーヤーに広告が表示されることがあります。',
+    },
+    sounds: {
+      title: '効果音',
+      text: '太鼓の音とクリック音は、このアプリのために合成したものです。録音素材は使用していません。',
+    },
+    licences: {
+      title: 'ライセンス',
+      text: 'フォント：Zen Kaku Gothic New（© 2022 The Zen Kaku Gothic Project Authors、SIL Open Font License 1.1）\n\nアイコン：Ionicons（© Ionic、MIT License）',
+    },
+  },
+  deadEnd: {
+    notFound: { title: 'ページが見つかりません', text: 'このリンクに対応する画面はありません。' },
+    crashed: {
+      title: '問題が発生しました',
+      text: '画面を表示できませんでした。プロジェクトと下書きは残っています。',
+    },
+    back: '太鼓に戻る',
+  },
   // END
 };

@@ -65,7 +65,7 @@ test('check 7: switching to Backing stops the jiuchi', async () => {
   await press('Play');
   expect(scheduler.playing).not.toBeNull();
 
-  await openTab('Free');
+  await openTab('Backing');
 
   expect(scheduler.playing).toBeNull();
 });

@@ -17,3 +17,14 @@ export function GroupTitle({ children }: { children: string }): ReactNode {
     </Label>
   );
 }
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <>
+      <GroupTitle>{title}</GroupTitle>
+      <Group gap="$sm" paddingHorizontal="$md" paddingVertical={12}>
+        {children}
+      </Group>
+    </>
+  );
+}

@@ -57,3 +57,12 @@ export function SwitchRow(props: MenuRowProps): ReactNode {
     </MenuRow>
   );
 }
+
+/** A row that leads to another page. */
+export function PageRow(props: MenuRowProps): ReactNode {
+  return (
+    <MenuRow {...props}>
+      <Icon name="chevron-forward" tone="quiet" />
+    </MenuRow>
+  );
+}

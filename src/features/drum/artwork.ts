@@ -22,9 +22,11 @@ function tack(radius: number): string {
 }
 
 /** One of the three commas of the mitsudomoe, the swirl painted on great drums. */
-const COMMA = `<path fill="#3A2B22" d="M 5 -31.5 A 14.5 14.5 0 1 1 -14.2 -20.5
-  C -24 -19 -33 -9 -34 2 C -35 14 -29 27 -17 36.5 C -33 29 -41 14 -40 -1
-  C -39 -23 -16 -39.5 5 -31.5 Z"/>`;
+const COMMA = `<g fill="#3A2B22">
+  <circle cy="-18.5" r="14.5"/>
+  <path d="M 10 -29 C -1 -39 -26 -35 -34.6 -20 A 40 40 0 0 0 -7 39.4
+    C -24 35 -35.5 20 -34 2 C -33 -12 -24 -24 -12 -24 Z"/>
+</g>`;
 
 const ROPE = `<path d="M -8 -97.5 L 0 -86.5 L 8 -97.5" fill="none" stroke="#F2652B" stroke-width="4"
     stroke-linecap="round" stroke-linejoin="round"/>

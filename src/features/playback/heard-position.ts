@@ -8,5 +8,8 @@ export const FOLLOW_MS = 20;
  * This is the only place that applies the calibration.
  */
 export function heardPosition(clockMs?: number): AppThunk<number | null> {
-  return (_, getState, { clock, scheduler }) => scheduler.positionAt(clockMs ?? clock.now());
+  return (_, getState, { clock, scheduler }) => {
+    const delayMs = getState().settings.calibrationMs ?? 0;
+    return scheduler.positionAt((clockMs ?? clock.now()) - delayMs);
+  };
 }

@@ -6,6 +6,7 @@ import { DEFAULT_TEMPO } from '@/lib/rhythm/tempo';
 import type { Quantise } from '@/lib/rhythm/time';
 
 export const LANGUAGE_CHOICES = ['system', 'ja', 'en'] as const;
+export const METER_GRIDS = ['off', 'beats', 'eighths', 'sixteenths'] as const;
 
 export type Settings = {
   language: (typeof LANGUAGE_CHOICES)[number];
@@ -17,6 +18,9 @@ export type Settings = {
   jiuchiVolume: number;
   songVolume: number;
   quantise: Quantise;
+  meterGrid: (typeof METER_GRIDS)[number];
+  /** How late the device sounds, or null until the player has calibrated. */
+  calibrationMs: number | null;
 };
 
 const FIRST_LAUNCH: Settings = {
@@ -29,6 +33,8 @@ const FIRST_LAUNCH: Settings = {
   jiuchiVolume: 0.8,
   songVolume: 0.8,
   quantise: 'off',
+  meterGrid: 'eighths',
+  calibrationMs: null,
 };
 
 export const settingsSlice = createSlice({

@@ -1,11 +1,12 @@
 import { DRUMS } from '@/constants/drums';
-import { hasFields, isBoolean, isIntegerIn, isLevel, isOneOf } from '@/lib/guards';
+import { hasFields, isBoolean, isIntegerIn, isLevel, isNullOr, isOneOf } from '@/lib/guards';
 import { PATTERNS } from '@/lib/rhythm/patterns';
 import { MAX_TEMPO, MIN_TEMPO } from '@/lib/rhythm/tempo';
 import { QUANTISE_CHOICES } from '@/lib/rhythm/time';
+import { LEAST_DELAY_MS, MOST_DELAY_MS } from '@/lib/rhythm/timing-windows';
 import type { Wiring } from '@/store';
 
-import { LANGUAGE_CHOICES, type Settings, settingsChanged } from './slice';
+import { LANGUAGE_CHOICES, METER_GRIDS, type Settings, settingsChanged } from './slice';
 
 const KEY = 'settings';
 
@@ -19,6 +20,8 @@ const isSettings = hasFields<Settings>({
   jiuchiVolume: isLevel,
   songVolume: isLevel,
   quantise: isOneOf(QUANTISE_CHOICES),
+  meterGrid: isOneOf(METER_GRIDS),
+  calibrationMs: isNullOr(isIntegerIn(LEAST_DELAY_MS, MOST_DELAY_MS)),
 });
 
 /** Reads the stored settings, and stores every later change. */

@@ -31,6 +31,13 @@ export function StageHeader(): ReactNode {
           disabled={isTaking}
           onPress={openDisplayMenu}
         />
+        <IconButton
+          icon="settings-outline"
+          ground="frost"
+          label={t('settings.title')}
+          disabled={isTaking}
+          onPress={() => router.navigate('/settings')}
+        />
       </XStack>
       <BottomSheet title={t('display.title')} {...displayMenu}>
         <MenuRow

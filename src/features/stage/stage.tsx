@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSizeContext } from '@/components/ui/control-card';
+import { TimingMeter } from '@/features/coach/timing-meter';
 import { Drum } from '@/features/drum/drum';
 import { DrumVolume } from '@/features/drum/drum-volume';
 import { CountIn } from '@/features/loop/count-in';
@@ -57,6 +58,7 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
       <StageSlot rect={layout.player}>
         {mode === 'video' && <VideoPane isOnScreen={layout.player !== undefined} />}
       </StageSlot>
+      <StageSlot rect={layout.meter}>{mode === 'jiuchi' && <TimingMeter />}</StageSlot>
       <StageSlot rect={layout.volume}>
         <DrumVolume />
       </StageSlot>

@@ -60,7 +60,7 @@ test('listeners hear of a hit only after every finger has sounded', async () => 
 test('an unhurried stroke rings to its end', async () => {
   const { kit, audio } = await loadedKit();
 
-  for (const _ of range(12)) {
+  for (let strokes = 0; strokes < 12; strokes++) {
     kit.strike(['don']);
     await pass(500);
   }

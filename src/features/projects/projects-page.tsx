@@ -19,7 +19,7 @@ import { ProjectMenu } from './project-menu';
 import { ProjectRow } from './project-row';
 import { UnsavedSheet } from './unsaved-sheet';
 
-export function ProjectsScreen(): ReactNode {
+export function ProjectsPage(): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();

@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+import { CalibrationPage } from '@/features/calibration/calibration-page';
+import { useEnterInSilence } from '@/features/playback/use-enter';
+
+export default function CalibrationRoute(): ReactNode {
+  useEnterInSilence();
+  return <CalibrationPage />;
+}
