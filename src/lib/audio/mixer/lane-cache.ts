@@ -1,8 +1,8 @@
 import type { Lane, Score } from '@/services/engine';
 
 import { withEarlierPasses } from '../score';
-import { mixInto, renderStrokes, type SoundBank } from './render';
-import { inBlocks, type Work } from './work';
+import { renderStrokes, type SoundBank, sumLanes } from './render';
+import type { Work } from './work';
 
 type LaneCache = {
   fill(score: Score, bank: SoundBank): Work;
@@ -42,11 +42,7 @@ export function createLaneCache(): LaneCache {
     },
     *mix(score, bank) {
       const unmuted = score.lanes.filter((lane) => !lane.muted);
-      const [first, ...others] = yield* render(unmuted, score, bank);
-      const mix = new Int32Array(score.frames);
-      if (first) yield* inBlocks(mix.length, (from, to) => mix.set(first.subarray(from, to), from));
-      for (const lane of others) yield* mixInto(mix, lane);
-      return mix;
+      return yield* sumLanes(yield* render(unmuted, score, bank), score.frames);
     },
     clear: () => rendered.clear(),
   };

@@ -2,9 +2,9 @@ import { SOUND_NAMES, type SoundName } from '@/constants/drums';
 import type { SoundFiles } from '@/services/audio';
 import type { Stroke } from '@/services/engine';
 
-import { sum } from '../../numbers';
+import { clamp, sum } from '../../numbers';
 import { wavSamples } from '../wav';
-import { add, amplify } from './samples';
+import { add, addThree, amplify } from './samples';
 import { inBlocks, type Work } from './work';
 
 export type SoundBank = Record<SoundName, Int16Array>;
@@ -14,10 +14,27 @@ export async function loadSoundBank(sounds: SoundFiles): Promise<SoundBank> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export function mixInto(target: Int32Array, source: Int32Array): Work {
+function mixInto(target: Int32Array, source: Int32Array): Work {
   return inBlocks(source.length, (from, to) =>
     add(target.subarray(from, to), source.subarray(from, to)),
   );
+}
+
+function copyInto(target: Int32Array, source: Int32Array): Work {
+  return inBlocks(source.length, (from, to) => target.set(source.subarray(from, to), from));
+}
+
+export function* sumLanes([first, ...others]: Int32Array[], frames: number): Work<Int32Array> {
+  const mix = new Int32Array(frames);
+  if (first) yield* copyInto(mix, first);
+  if (others.length === 3) {
+    yield* inBlocks(frames, (from, to) =>
+      addThree(mix.subarray(from, to), others.map((lane) => lane.subarray(from, to))),
+    );
+  } else {
+    for (const lane of others) yield* mixInto(mix, lane);
+  }
+  return mix;
 }
 
 /** The part of a stroke's sound that falls inside a mix of this length. */
@@ -43,13 +60,20 @@ export function* renderStrokes(
   const mix = new Int32Array(frames);
   // A part has few distinct gains, so each is multiplied out once and then only added.
   const soundsAtGain = new Map<string, Int32Array>();
-  for (const stroke of strokes) {
+  let silentFrom = 0;
+  for (const stroke of [...strokes].sort((a, b) => a.frame - b.frame)) {
     const [from, to] = partInside(stroke, frames, bank);
     if (from === to) continue;
     const key = `${stroke.sound} ${stroke.gain}`;
     const sound = soundsAtGain.get(key) ?? (yield* atGain(bank[stroke.sound], stroke.gain));
     soundsAtGain.set(key, sound);
-    yield* mixInto(mix.subarray(stroke.frame + from), sound.subarray(from, to));
+    // Only what overlaps an earlier stroke has to be added. The rest is copied, at almost no cost.
+    const part = sound.subarray(from, to);
+    const start = stroke.frame + from;
+    const overlap = clamp(silentFrom - start, 0, part.length);
+    yield* mixInto(mix.subarray(start), part.subarray(0, overlap));
+    yield* copyInto(mix.subarray(start + overlap), part.subarray(overlap));
+    silentFrom = Math.max(silentFrom, start + part.length);
   }
   return mix;
 }

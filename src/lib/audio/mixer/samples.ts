@@ -20,6 +20,11 @@ export function add(target: Int32Array, source: Int32Array): void {
   for (let i = 0, length = source.length; i < length; i++) target[i] += source[i];
 }
 
+/** Nearly twice as fast as adding the three one after another. */
+export function addThree(target: Int32Array, [a, b, c]: Int32Array[]): void {
+  for (let i = 0, length = target.length; i < length; i++) target[i] += a[i] + b[i] + c[i];
+}
+
 export function peakOf(mix: Int32Array): number {
   let highest = 0;
   let lowest = 0;
