@@ -12,11 +12,20 @@ const LAYERS = [
   ['lib', 'locales'],
   ['services', 'constants'],
 ];
+// Likewise, a feature may import only from those after it, so features form no cycle.
+const FEATURES = `
+  stage about calibration coach export steps projects loop video backing play-along
+  jiuchi drum tempo playback settings notices`
+  .trim()
+  .split(/\s+/)
+  .map((feature) => [`features/${feature}`]);
+
 const inSource = (folders) => folders.map((folder) => `./src/${folder}`);
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: inSource(layer),
-  from: inSource(LAYERS.slice(0, index + 1).flat()),
-}));
+const oneWay = (rows) =>
+  rows.slice(1).map((row, index) => ({
+    target: inSource(row),
+    from: inSource(rows.slice(0, index + 1).flat()),
+  }));
 
 const DEVICE_PACKAGES = [
   '@react-native-async-storage/async-storage',
@@ -78,7 +87,8 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            ...layerZones,
+            ...oneWay(LAYERS),
+            ...oneWay(FEATURES),
             { target: inSource(LAYERS.flat()), from: './src/device' },
             { target: './src', from: ['./dev', './test', './scripts'] },
           ],

@@ -20,7 +20,7 @@ module.exports = {
   // On a cold cache, the first test to render the routes also transforms them.
   testTimeout: 180_000,
   projects: [
-    project('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}']),
-    project('android', ['<rootDir>/test/acceptance/**/*.test.{ts,tsx}']),
+    project('ios', ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', '!**/*.android.test.ts']),
+    project('android', ['<rootDir>/test/acceptance/*.test.ts', '**/*.android.test.ts']),
   ],
 };

@@ -40,6 +40,14 @@ describe('iOS', () => {
     expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
   });
 
+  test('links the module that keeps imported audio out of backups', () => {
+    const { modules } = npxJson('expo-modules-autolinking', 'resolve', '--platform', 'apple');
+
+    expect(modules.flatMap((module) => module.appDelegateSubscribers)).toContain(
+      'BackupExclusionSubscriber',
+    );
+  });
+
   test('has no background audio', () => {
     expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
   });

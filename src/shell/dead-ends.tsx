@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, router } from 'expo-router';
+import { router, useNavigationContainerRef, useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { YStack } from 'tamagui';
@@ -36,6 +36,10 @@ export function NotFoundPage(): ReactNode {
   return <DeadEnd kind="notFound" icon="compass-outline" onBack={() => router.dismissTo('/')} />;
 }
 
-export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
-  return <DeadEnd kind="crashed" icon="bandage-outline" onBack={retry} />;
+export function CrashPage(): ReactNode {
+  const navigation = useNavigationContainerRef();
+  const { name } = useRoute();
+  // A plain retry would open the same screen, which may crash again. This starts with none open.
+  const startAfresh = (): void => navigation.resetRoot({ routes: [{ name }] });
+  return <DeadEnd kind="crashed" icon="bandage-outline" onBack={startAfresh} />;
 }

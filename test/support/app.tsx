@@ -5,7 +5,7 @@ import { withEngine } from '@/lib/audio/engine';
 import { Providers } from '@/shell/providers';
 
 import { launched, pass } from './headless';
-import { createFakeDevice } from '../fakes/device';
+import { afterKill, createFakeDevice } from '../fakes/device';
 import { createFakeScheduler } from '../fakes/scheduler';
 
 export const wait = (ms) => act(() => pass(ms));
@@ -28,8 +28,7 @@ export async function openApp(url = '/', device = createFakeDevice()) {
 }
 
 /** Kills the app, and opens it again on what it had stored. */
-export function reopenApp({ storage }, url) {
+export function reopenApp(app, url) {
   screen.unmount();
-  jest.clearAllTimers();
-  return openApp(url, createFakeDevice({ stored: storage.entries }));
+  return openApp(url, afterKill(app));
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { NEAR_MISS } from '@/features/drum/zones';
 
@@ -12,11 +12,29 @@ const TOUCHES_DOWN = 1;
 
 export const button = (name) => screen.getByRole('button', { name });
 
-/** Sends state changes to the gesture around an element, as the native side does. */
+function gestureAround(element, handlerName) {
+  const gestures = element.props.gesture?.toGestureArray() ?? [];
+  return (
+    gestures.find((gesture) => gesture.handlerName === handlerName) ??
+    gestureAround(element.parent, handlerName)
+  );
+}
+
+/** Drags a finger from an element. `end` holds the fields of the last event, such as `x`. */
+export function drag(element, end) {
+  const start = { ...end, translationX: 0 };
+  const events = [
+    { ...start, state: State.BEGAN },
+    { ...start, state: State.ACTIVE },
+    end,
+    { ...end, state: State.END },
+  ];
+  act(() => fireGestureHandler(gestureAround(element, 'PanGestureHandler'), events));
+}
+
+/** Sends state changes to the tap gesture around an element, as the native side does. */
 function moveGesture(element, ...states) {
-  let detector = element;
-  while (!detector.props.gesture) detector = detector.parent;
-  const { handlerTag } = detector.props.gesture.handlers;
+  const { handlerTag } = gestureAround(element, 'TapGestureHandler').handlers;
   act(() =>
     states.slice(1).forEach((state, index) => {
       const event = { handlerTag, state, oldState: states[index] };
@@ -28,9 +46,9 @@ function moveGesture(element, ...states) {
 export const fingerDown = (element) => moveGesture(element, State.UNDETERMINED, State.BEGAN);
 export const fingerUp = (element) => moveGesture(element, State.BEGAN, State.ACTIVE, State.END);
 
-export function tap(element) {
-  fingerDown(element);
-  fingerUp(element);
+export function tap(element, times = 1) {
+  const states = [State.UNDETERMINED, State.BEGAN, State.ACTIVE, State.END];
+  moveGesture(element, ...Array(times).fill(states).flat());
 }
 
 /** Taps a control, and waits as long as the fake scheduler takes to start. */
@@ -41,6 +59,11 @@ export async function press(name, role = 'button') {
 
 export const choose = (name) => press(name, 'radio');
 export const openTab = (name) => press(name, 'tab');
+
+export async function type(fieldName, text) {
+  fireEvent.changeText(screen.getByLabelText(fieldName), text);
+  await wait(0);
+}
 
 export function perform(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native-gesture-handler';
 import { Image } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { YStack } from 'tamagui';
 
 import { Section } from '@/components/ui/group';

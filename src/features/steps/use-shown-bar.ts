@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { useHeardPage } from '@/features/loop/use-heard-page';
+import { selectIsRunning } from '@/features/playback/slice';
+import { useAppSelector } from '@/store/hooks';
 
 /**
  * The bar on show, and the function that holds one there. It follows the playhead until a bar is
@@ -8,12 +10,17 @@ import { useHeardPage } from '@/features/loop/use-heard-page';
  */
 export function useShownBar(): [number, (bar: number) => void] {
   const heardBar = useHeardPage(1);
-  const [view, setView] = useState({ bar: heardBar ?? 0, heardBar, isHeld: false });
+  const isRunning = useAppSelector(selectIsRunning);
+  const [bar, setBar] = useState(0);
+  const [isHeld, setIsHeld] = useState(false);
 
-  if (heardBar !== view.heardBar) {
-    const isHeld = view.isHeld && view.heardBar !== null;
-    setView({ bar: isHeld ? view.bar : (heardBar ?? view.bar), heardBar, isHeld });
+  if (isHeld && !isRunning) setIsHeld(false);
+  if (!isHeld && heardBar !== null && heardBar !== bar) setBar(heardBar);
+
+  function hold(heldBar: number): void {
+    setBar(heldBar);
+    setIsHeld(true);
   }
 
-  return [view.bar, (bar) => setView({ bar, heardBar, isHeld: true })];
+  return [bar, hold];
 }

@@ -3,8 +3,11 @@ export type VideoAddress = { videoId: string; startSeconds: number };
 /** Far more than any link with its title and description. */
 const LONGEST_PASTE = 10_000;
 
-/** A run of the characters that a link is written in. Brackets and quotes are left to the prose. */
-const WORD = /[\w\-.~:/?#@!$&*+,;=%\\]+/g;
+/**
+ * A run of the characters that a link is written in. Brackets and quotes are left to the prose.
+ * Accented, Greek and Cyrillic letters count, so that a look-alike host stays in one piece.
+ */
+const WORD = /[\w\-.~:/?#@!$&*+,;=%\\\u00c0-\u024f\u0370-\u04ff]+/g;
 /** What a word may have before its link, as in "Ondohttps://…" or "Ondo:youtu.be/…". */
 const LEAD_IN = /^[^/]*?https?:\/\/|^[^/]*[:,;!*](?!\/)/i;
 const CLOSING_PUNCTUATION = /[.,:;!?~*]+$/;

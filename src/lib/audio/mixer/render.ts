@@ -29,7 +29,10 @@ export function* sumLanes([first, ...others]: Int32Array[], frames: number): Wor
   if (first) yield* copyInto(mix, first);
   if (others.length === 3) {
     yield* inBlocks(frames, (from, to) =>
-      addThree(mix.subarray(from, to), others.map((lane) => lane.subarray(from, to))),
+      addThree(
+        mix.subarray(from, to),
+        others.map((lane) => lane.subarray(from, to)),
+      ),
     );
   } else {
     for (const lane of others) yield* mixInto(mix, lane);
