@@ -17,6 +17,9 @@ export const SHADOWS = {
   drum: '0 12px 32px rgba(0, 0, 0, 0.22)',
 } as const;
 
+/** A z-index. */
+export const ABOVE_SHEETS = 1_000_000;
+
 export const DISABLED_OPACITY = 0.35;
 
 export const QUICK_SPRING = { damping: 28, stiffness: 420, mass: 0.8 } as const;

@@ -52,6 +52,7 @@ export const en = {
     hint: 'The centre plays Don and the rim plays Ka',
     volume: 'Drum volume',
     switchHint: 'Switches to the next drum',
+    where: { don: 'Strike the head', ka: 'Strike the rim' },
   },
   display: {
     menu: 'Display menu',
@@ -297,7 +298,6 @@ export const en = {
     },
     back: 'Back to the drum',
   },
-  // END
 } as const;
 
 type Widened<Tree> = {

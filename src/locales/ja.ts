@@ -54,6 +54,7 @@ export const ja: Strings = {
     hint: '面を打つとドン、縁を打つとカが鳴ります',
     volume: '太鼓の音量',
     switchHint: '次の太鼓に切り替えます',
+    where: { don: '面（中央）を打つ', ka: '縁（ふち）を打つ' },
   },
   display: {
     menu: '表示メニュー',
@@ -300,5 +301,4 @@ export const ja: Strings = {
     },
     back: '太鼓に戻る',
   },
-  // END
 };

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { openApp, wait } from '../support/app';
 import { BAR_MS, marksIn, openEditor, recordTake, startTake } from '../support/loop';
 import { don, ka, loopOf } from '../support/stored';
-import { button, press } from '../support/touches';
+import { press } from '../support/touches';
 import { decodeWav, largestDifference } from '../support/wav';
 
 describe('check 1: a fresh install', () => {

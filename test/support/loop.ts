@@ -1,4 +1,4 @@
-import { screen, within } from 'expo-router/testing-library';
+import { within } from 'expo-router/testing-library';
 
 import { openApp, wait } from './app';
 import { deviceWith, loopOf, storedDraft, storedSettings } from './stored';

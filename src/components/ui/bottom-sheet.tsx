@@ -1,19 +1,18 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Sheet, View, XStack, YStack } from 'tamagui';
+import { Sheet } from 'tamagui';
 
-import { SPACE, WIDEST_CARD } from '@/constants/metrics';
+import { WIDEST_CARD } from '@/constants/metrics';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useDelayed } from '@/hooks/use-delayed';
 
-import { IconButton } from './icon-button';
-import { Label } from './label';
+import { SheetBody } from './sheet-body';
 import { useCountAsOpenSheet } from './sheet-presence';
+import { TouchShield } from './touch-shield';
 
-const SLIDE_MS = 200;
+const SLIDE_MS = 300;
 
 export type SheetProps = { isOpen: boolean; onClose: () => void };
 
@@ -26,23 +25,19 @@ type BottomSheetProps = SheetProps & {
 
 /** Mounted only while it shows, since the drum screen has many and should stay light. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
-  const { isOpen } = props;
-  const [isShowing, setIsShowing] = useState(isOpen);
-  if (isOpen && !isShowing) setIsShowing(true);
-
-  useEffect(() => {
-    if (isOpen || !isShowing) return;
-    const timer = setTimeout(() => setIsShowing(false), SLIDE_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, isShowing]);
-
-  return isShowing ? <ShowingSheet {...props} /> : null;
+  const wasOpen = useDelayed(props.isOpen, SLIDE_MS);
+  if (!props.isOpen && !wasOpen) return null;
+  return (
+    <>
+      <SlidingSheet {...props} />
+      {/* While it slides, the second half of a double tap would land on some other control. */}
+      {props.isOpen !== wasOpen && <TouchShield />}
+    </>
+  );
 }
 
-function ShowingSheet({ isOpen, onClose, title, isInline, children }: BottomSheetProps): ReactNode {
-  const { t } = useTranslation();
+function SlidingSheet({ isOpen, onClose, title, isInline, children }: BottomSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   const transition = useReducedMotion() ? '0ms' : (`${SLIDE_MS}ms` as const);
   useBackButton(isOpen, onClose);
   useCountAsOpenSheet(isOpen && !isInline);
@@ -76,43 +71,9 @@ function ShowingSheet({ isOpen, onClose, title, isInline, children }: BottomShee
         maxWidth={WIDEST_CARD}
         alignSelf="center"
       >
-        <YStack
-          role="dialog"
-          aria-label={title}
-          aria-hidden={!isOpen}
-          pointerEvents={isOpen ? 'auto' : 'none'}
-          maxHeight={height - insets.top - SPACE.sm}
-          borderTopLeftRadius="$sheet"
-          borderTopRightRadius="$sheet"
-          backgroundColor="$surface"
-        >
-          <View
-            width={40}
-            height={5}
-            marginTop="$sm"
-            alignSelf="center"
-            borderRadius="$capsule"
-            backgroundColor="$hairline"
-          />
-          <XStack alignItems="center" paddingLeft="$lg" paddingRight="$sm">
-            <Label role="heading" size="heading" bold flex={1} numberOfLines={2}>
-              {title}
-            </Label>
-            <IconButton icon="close" label={t('common.close')} onPress={close} />
-          </XStack>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="always"
-            contentContainerStyle={{
-              gap: SPACE.sm,
-              paddingTop: SPACE.xs,
-              paddingHorizontal: SPACE.lg,
-              paddingBottom: insets.bottom + SPACE.md,
-            }}
-          >
-            {children}
-          </ScrollView>
-        </YStack>
+        <SheetBody title={title} insets={insets} isOpen={isOpen} onClose={close}>
+          {children}
+        </SheetBody>
       </Sheet.Frame>
     </Sheet>
   );

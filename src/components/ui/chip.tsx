@@ -29,7 +29,7 @@ export function Chip(props: ChipProps): ReactNode {
         alignItems="center"
         justifyContent="center"
         gap="$xs"
-        paddingHorizontal={grows ? '$sm' : 14}
+        paddingHorizontal={grows ? '$xs' : 14}
         borderRadius="$capsule"
         borderWidth={1}
         borderColor={isTinted ? '$don' : '$hairline'}

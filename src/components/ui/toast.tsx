@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { Portal, View } from 'tamagui';
 
-import { SHADOWS, WIDEST_CARD } from '@/constants/metrics';
+import { ABOVE_SHEETS, SHADOWS, WIDEST_CARD } from '@/constants/metrics';
 import { useFrame } from '@/hooks/use-frame';
 
 import { AlertText } from './alert-text';
-
-const ABOVE_SHEETS = 1_000_000;
 
 export function Toast({ message }: { message: string }): ReactNode {
   const { columns, content } = useFrame();

@@ -17,8 +17,10 @@ export function Workbench({
   const gap = columns ? columns[1].left - columns[0].left - columns[0].width : '$sm';
   return (
     <View flex={1} flexDirection={columns ? 'row' : 'column'} gap={gap}>
-      <View flex={1}>{children}</View>
-      <View flex={columns ? 1 : undefined}>
+      <View flex={1} justifyContent={columns ? 'center' : 'flex-start'}>
+        {children}
+      </View>
+      <View flex={columns ? 1 : undefined} justifyContent="center">
         <FloatingCard padding="$md" gap="$sm">
           {tools}
         </FloatingCard>

@@ -5,12 +5,12 @@ import { useAppDispatch } from '@/store/hooks';
 import { enterMode, stopPlayback } from './controller';
 import type { Mode } from './slice';
 
-/** For a mode's route. Nothing plays on after it has gone, even if it went by crashing. */
+/** For a mode's route. The mode ends with the route, even if that ends by crashing. */
 export function useEnterMode(mode: Mode): void {
   const dispatch = useAppDispatch();
   useLayoutEffect(() => {
     dispatch(enterMode(mode));
-    return () => dispatch(stopPlayback());
+    return () => dispatch(enterMode('free'));
   }, [mode, dispatch]);
 }
 

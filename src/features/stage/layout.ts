@@ -20,13 +20,13 @@ const SMALLEST_VIDEO_CARD = 168;
 /** Two round buttons, which is all that the header holds while the controls are hidden. */
 const CORNER_WIDTH = 2 * TOUCH_TARGET + SPACE.sm;
 
-/** The height at which each card shows everything, and what it gains once its rows wrap. */
-const CARDS: Record<Mode, { height: number; wrapped: number }> = {
-  free: { height: 0, wrapped: 0 },
-  jiuchi: { height: 236, wrapped: 40 },
-  backing: { height: 316, wrapped: 0 },
-  video: { height: 224, wrapped: 0 },
-  loop: { height: 416, wrapped: 44 },
+/** The height at which each card shows everything, and the width below which one of its rows wraps. */
+const CARDS: Record<Mode, { height: number; wrapsBelow: number }> = {
+  free: { height: 148, wrapsBelow: 0 },
+  jiuchi: { height: 236, wrapsBelow: 340 },
+  backing: { height: 316, wrapsBelow: 0 },
+  video: { height: 232, wrapsBelow: 0 },
+  loop: { height: 416, wrapsBelow: NARROW_CARD },
 };
 /** On a tablet, a card this much taller has longer lists and roomier lanes. */
 const ROOMY_SCALE = 1.2;
@@ -59,10 +59,10 @@ function playerHeight(width: number, room: number): number {
 
 /** Shares a column's room between the mode's card and the video player. */
 function shareRoom(input: StageInput, width: number, room: number, gap: number): Heights {
-  const { height, wrapped } = CARDS[input.mode];
+  const { height, wrapsBelow } = CARDS[input.mode];
   const wanted =
     height * (width >= ROOMY_CARD ? ROOMY_SCALE : 1) +
-    (width < NARROW_CARD * input.fontScale ? wrapped : 0);
+    (width < wrapsBelow * input.fontScale ? TOUCH_TARGET : 0);
   const cardAlone = { card: clamp(room, TOUCH_TARGET, wanted), player: 0 };
   if (input.mode !== 'video') return cardAlone;
 
@@ -92,7 +92,8 @@ function oneColumn(input: StageInput, { content, gap }: Frame): StageLayout {
   const [player, belowPlayer] = heights.player
     ? cutTop(body, heights.player, gap)
     : [undefined, body];
-  const [card, rest] = heights.card ? cutBottom(belowPlayer, heights.card) : [undefined, body];
+  const [card, rest] =
+    input.mode === 'free' ? [undefined, body] : cutBottom(belowPlayer, heights.card);
   return { header, tabBar, player, card, ...drumAndItsRows(rest, input.mode) };
 }
 
@@ -105,7 +106,7 @@ function twoColumns(input: StageInput, [left, right]: [Rect, Rect], gap: number)
     header,
     tabBar,
     player: heights.player ? cutTop(stack, heights.player)[0] : undefined,
-    card: heights.card ? cutBottom(stack, heights.card)[0] : undefined,
+    card: cutBottom(stack, heights.card)[0],
     ...drumAndItsRows(belowHeader, input.mode),
   };
 }

@@ -7,7 +7,7 @@ import { Label } from '@/components/ui/label';
 import { Touchable } from '@/components/ui/touchable';
 import type { DrumType } from '@/constants/drums';
 import { TOUCH_TARGET } from '@/constants/metrics';
-import { HitMark } from '@/features/loop/hit-mark';
+import { HitMark } from '@/features/drum/hit-mark';
 import { StepLight } from '@/features/playback/step-light';
 import { useHeardBeats } from '@/features/playback/use-heard-beats';
 import { clamp, range } from '@/lib/numbers';

@@ -35,7 +35,9 @@ export function TempoControl({ tempo, onChange }: TempoControlProps): ReactNode 
         </View>
         <IconButton icon="add" ground="well" label={t('tempo.faster')} {...buttonProps(1)} />
       </XStack>
-      <TapTempoChip onChange={onChange} />
+      <XStack width={72} flexShrink={1}>
+        <TapTempoChip onChange={onChange} />
+      </XStack>
     </XStack>
   );
 }
@@ -57,6 +59,7 @@ function TapTempoChip({ onChange }: Pick<TempoControlProps, 'onChange'>): ReactN
     <Chip
       label={t('tempo.tapTempo')}
       text={t('tempo.tap')}
+      grows
       onPressIn={() => (landedAtMs.current = clock.now())}
       onPress={tap}
       onPressOut={() => (landedAtMs.current = null)}

@@ -32,8 +32,8 @@ export function frameOf({ width, height, insets }: Window): Frame {
   const margins = {
     left: Math.max(least, insets.left + side),
     right: Math.max(least, insets.right + side),
-    top: Math.max(least, insets.top, gap),
-    bottom: Math.max(least, insets.bottom, gap),
+    top: Math.max(least, insets.top, SPACE.sm),
+    bottom: Math.max(least, insets.bottom, SPACE.sm),
   };
   const content = inset(window, margins);
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Label } from '@/components/ui/label';
+import { HitMark } from '@/features/drum/hit-mark';
 import { useColours } from '@/hooks/use-colours';
 import { range } from '@/lib/numbers';
 import { BEATS_PER_BAR, TICKS_PER_BAR, TICKS_PER_STEP } from '@/lib/rhythm/time';
 
-import { HitMark } from '../hit-mark';
 import type { Hit } from '../model';
 
 const LARGEST_MARK = 12;

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Zone } from '@/constants/drums';
 import { useColours } from '@/hooks/use-colours';
 import { isSoft } from '@/lib/rhythm/velocity';
 
-import type { Hit } from './model';
-
 const SOFT_SCALE = 0.6;
 
-type HitMarkProps = Pick<Hit, 'zone' | 'velocity'> & { size: number };
+type HitMarkProps = { zone: Zone; velocity: number; size: number };
 
 /** Filled for Don and outlined for Ka, and smaller for a soft stroke. */
 export function HitMark({ zone, velocity, size }: HitMarkProps): ReactNode {
