@@ -215,7 +215,7 @@ export const ja: Strings = {
     deleteNote: 'アプリに取り込んだコピーを削除します。元のファイルは残ります。',
   },
   video: {
-    field: '動画のリンクを貼り付け',
+    field: 'リンクを貼り付け',
     add: '追加',
     notALink: '動画のリンクではありません',
     pasteHint: 'YouTubeで音頭の動画のリンクをコピーして、貼り付けてください',
@@ -254,7 +254,7 @@ export const ja: Strings = {
     how: '目を閉じて、クリック音に合わせてタップしてください。ふだんの練習と同じスピーカーやイヤホンで測ります。',
     pad: 'タップパッド',
     start: 'スタート',
-    startNote: 'タップすると音が鳴ります',
+    startNote: 'タップで音が鳴ります',
     ofTaps: '/ {{taps}}回',
     done: '補正しました',
     doneNote: 'タップで測り直せます',

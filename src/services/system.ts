@@ -8,7 +8,7 @@ export type Clock = {
 };
 
 /** Only iOS has `inactive`, which it passes through on the way to the background. */
-export type AppPhase = 'active' | 'inactive' | 'background';
+type AppPhase = 'active' | 'inactive' | 'background';
 
 export type System = {
   onPhaseChange: Subscribe<AppPhase>;

@@ -3,7 +3,7 @@ import { createSlice, type Dispatch, type PayloadAction, type Reducer } from '@r
 import type { Guard } from '@/lib/guards';
 import type { Records } from '@/lib/storage/records';
 
-export type Reading = 'pending' | 'done' | 'failed';
+type Reading = 'pending' | 'done' | 'failed';
 
 /** The newest item comes first. */
 type CollectionState<Item> = { items: Item[]; reading: Reading };

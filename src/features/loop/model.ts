@@ -3,7 +3,7 @@ import { PATTERNS } from '@/lib/rhythm/patterns';
 import { TICKS_PER_BAR } from '@/lib/rhythm/time';
 
 export const BAR_COUNTS = [1, 2, 4, 8, 16] as const;
-export type BarCount = (typeof BAR_COUNTS)[number];
+type BarCount = (typeof BAR_COUNTS)[number];
 
 export const BACKINGS = ['none', ...PATTERNS] as const;
 

@@ -9,9 +9,9 @@ export type Practice = {
   toMs: number | null;
 };
 
-export const SLOWEST_SPEED = 50;
+const SLOWEST_SPEED = 50;
 export const NORMAL_SPEED = 100;
-export const FASTEST_SPEED = 125;
+const FASTEST_SPEED = 125;
 
 const SHORTEST_REPEAT_MS = 500;
 

@@ -13,6 +13,8 @@ import { clamp } from '@/lib/numbers';
 
 const SMALLEST_DRUM = 180;
 const SMALLEST_DRUM_UNDER_VIDEO = 120;
+/** Of a wide column's width, so that a large player or card does not dwarf the drum. */
+const LEAST_DRUM_SHARE = 0.36;
 /** The least that the video provider's terms allow. */
 const SMALLEST_PLAYER = 200;
 /** The paste field, one link and the speed and repeat row. */
@@ -87,7 +89,8 @@ function oneColumn(input: StageInput, { content, gap }: Frame): StageLayout {
   const [header, belowHeader] = cutTop(content, TOUCH_TARGET, gap);
   const [tabBar, body] = cutBottom(centred(belowHeader, WIDEST_CARD), CAPSULE_BAR_HEIGHT, gap);
   const rows = TOUCH_TARGET * (input.mode === 'jiuchi' ? 2 : 1);
-  const drum = input.mode === 'video' ? SMALLEST_DRUM_UNDER_VIDEO : SMALLEST_DRUM;
+  const smallest = input.mode === 'video' ? SMALLEST_DRUM_UNDER_VIDEO : SMALLEST_DRUM;
+  const drum = Math.max(smallest, body.width * LEAST_DRUM_SHARE);
   const heights = shareRoom(input, body.width, body.height - rows - drum, gap);
   const [player, belowPlayer] = heights.player
     ? cutTop(body, heights.player, gap)

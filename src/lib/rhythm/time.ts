@@ -1,7 +1,7 @@
 import { SAMPLE_RATE } from '@/constants/drums';
 
 export const BEATS_PER_BAR = 4;
-export const TICKS_PER_BEAT = 480;
+const TICKS_PER_BEAT = 480;
 export const TICKS_PER_BAR = BEATS_PER_BAR * TICKS_PER_BEAT;
 
 export const GRIDS = ['sixteenths', 'triplets'] as const;

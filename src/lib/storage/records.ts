@@ -8,7 +8,7 @@ import { decodeRecord, encodeRecord } from './record-format';
 
 const SET_ASIDE_PREFIX = 'set-aside/';
 
-export type StorageProblem = 'unreadable' | 'writeFailed';
+type StorageProblem = 'unreadable' | 'writeFailed';
 
 /** Versioned records. Nothing here rejects: a problem goes to the `onProblem` listeners. */
 export type Records = {
