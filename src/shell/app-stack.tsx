@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { View } from 'tamagui';
 
 import { useIsAnySheetOpen } from '@/components/ui/sheet-presence';
 import { NoticeToast } from '@/features/notices/notice-toast';
@@ -20,10 +20,17 @@ export function AppStack(): ReactNode {
   const isUnderSheet = useIsAnySheetOpen();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <View flex={1} backgroundColor="$page" aria-hidden={isUnderSheet}>
+    // Were it collapsable, each change of `aria-hidden` would move the stack to another native parent.
+    <View collapsable={false} aria-hidden={isUnderSheet} style={{ flex: 1, backgroundColor: page }}>
       <StatusBar style="auto" />
       <Stack
-        screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: page } }}
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // iOS would take a drag on a slider for a swipe back.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: page },
+        }}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="export" options={SHEET_ROUTE} />

@@ -20,7 +20,7 @@ import { oneAtATime } from '@/lib/cancellation';
 import { createRecords } from '@/lib/storage/records';
 import { createTranslator } from '@/locales';
 import type { Services } from '@/services';
-import { type AppStore, createStore, type Wiring } from '@/store';
+import { type AppStore, buildStore, type Wiring } from '@/store';
 
 export type RunningApp = {
   services: Services;
@@ -55,7 +55,7 @@ async function wireFeatures(wiring: Wiring): Promise<void> {
 /** Starts everything but the screens. */
 export function launch(services: Services): RunningApp {
   const translator = createTranslator();
-  const { store, wiring } = createStore({
+  const { store, wiring } = buildStore({
     ...services,
     accompaniment: oneAtATime(),
     records: createRecords(services.storage),

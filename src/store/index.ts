@@ -57,7 +57,7 @@ type Watch = <Value>(
 /** What a feature uses, once at launch, to connect its state to the services. */
 export type Wiring = Extra & { dispatch: AppDispatch; getState: () => RootState; watch: Watch };
 
-export function createStore(extra: Extra): { store: AppStore; wiring: Wiring } {
+export function buildStore(extra: Extra): { store: AppStore; wiring: Wiring } {
   const listeners = createListenerMiddleware<RootState>();
   const store = configureStore({
     reducer,

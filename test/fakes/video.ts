@@ -8,10 +8,12 @@ const LENGTH_MS = 60_000;
 export function createFakeVideo() {
   let emit = null;
 
-  function report(event) {
+  /** Commands and reports take time to cross to the page, and are lost if it has gone by then. */
+  const late = (deliver) => (message) => {
     const emitNow = emit;
-    setTimeout(() => emit === emitNow && emit?.(event), 10);
-  }
+    setTimeout(() => emit && emit === emitNow && deliver(message), 15);
+  };
+  const report = late((event) => emit(event));
 
   function tick() {
     if (video.state !== 'playing') return;
@@ -56,7 +58,16 @@ export function createFakeVideo() {
 
     Player: function FakeVideoPlayer({ videoId, startSeconds, ref, onEvent }) {
       const tell = useEffectEvent(onEvent);
-      useImperativeHandle(ref, () => video, []);
+      useImperativeHandle(
+        ref,
+        () => ({
+          play: late(video.play),
+          pause: late(video.pause),
+          seek: late(video.seek),
+          setRate: late(video.setRate),
+        }),
+        [],
+      );
       useEffect(() => load(videoId, startSeconds, (event) => tell(event)), [videoId, startSeconds]);
       return null;
     },

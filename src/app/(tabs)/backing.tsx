@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { BackingCard } from '@/features/backing/backing-card';
-import { useEnterMode } from '@/features/playback/use-enter';
+import { ModeRoute } from '@/features/stage/mode-route';
 
 export default function BackingRoute(): ReactNode {
-  useEnterMode('backing');
-  return <BackingCard />;
+  return (
+    <ModeRoute mode="backing">
+      <BackingCard />
+    </ModeRoute>
+  );
 }

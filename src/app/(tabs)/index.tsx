@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ZoneLegend } from '@/features/drum/zone-legend';
-import { useEnterMode } from '@/features/playback/use-enter';
+import { ModeRoute } from '@/features/stage/mode-route';
 
 export default function FreeRoute(): ReactNode {
-  useEnterMode('free');
-  return <ZoneLegend />;
+  return (
+    <ModeRoute mode="free">
+      <ZoneLegend />
+    </ModeRoute>
+  );
 }

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { JiuchiCard } from '@/features/jiuchi/jiuchi-card';
-import { useEnterMode } from '@/features/playback/use-enter';
+import { ModeRoute } from '@/features/stage/mode-route';
 
 export default function JiuchiRoute(): ReactNode {
-  useEnterMode('jiuchi');
-  return <JiuchiCard />;
+  return (
+    <ModeRoute mode="jiuchi">
+      <JiuchiCard />
+    </ModeRoute>
+  );
 }

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 
 import { ExportChips } from '@/features/export/export-chips';
 import { LoopCard } from '@/features/loop/card/loop-card';
-import { useEnterMode } from '@/features/playback/use-enter';
 import { SaveChip } from '@/features/projects/save-chip';
+import { ModeRoute } from '@/features/stage/mode-route';
 
 export default function LoopRoute(): ReactNode {
-  useEnterMode('loop');
   return (
-    <LoopCard>
-      <SaveChip />
-      <SaveChip asCopy />
-      <ExportChips />
-    </LoopCard>
+    <ModeRoute mode="loop">
+      <LoopCard>
+        <SaveChip />
+        <SaveChip asCopy />
+        <ExportChips />
+      </LoopCard>
+    </ModeRoute>
   );
 }

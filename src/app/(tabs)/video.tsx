@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useEnterMode } from '@/features/playback/use-enter';
+import { ModeRoute } from '@/features/stage/mode-route';
 import { VideoCard } from '@/features/video/video-card';
 
 export default function VideoRoute(): ReactNode {
-  useEnterMode('video');
-  return <VideoCard />;
+  return (
+    <ModeRoute mode="video">
+      <VideoCard />
+    </ModeRoute>
+  );
 }

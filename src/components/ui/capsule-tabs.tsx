@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { SHADOWS } from '@/constants/metrics';
@@ -12,6 +12,12 @@ import { Icon, type IconName } from './icon';
 import { Label } from './label';
 import { SlidingCapsule } from './sliding-capsule';
 import { Touchable } from './touchable';
+
+// VoiceOver calls them tabs only inside this role of its own.
+const TAB_BAR_ROLE =
+  Platform.OS === 'ios'
+    ? ({ accessibilityRole: 'tabbar' } as const)
+    : ({ role: 'tablist' } as const);
 
 type CapsuleTabsProps<Tab> = ChoiceProps<Tab> & { iconOf: (tab: Tab) => IconName };
 
@@ -30,7 +36,7 @@ export function CapsuleTabs<Tab extends string>(props: CapsuleTabsProps<Tab>): R
       >
         <BlurView tint={appearance} intensity={40} style={StyleSheet.absoluteFill} />
         <View flex={1} padding="$xs" backgroundColor="$frost">
-          <XStack flex={1} role="tablist" aria-label={label} onLayout={measure}>
+          <XStack flex={1} {...TAB_BAR_ROLE} aria-label={label} onLayout={measure}>
             <SlidingCapsule
               index={options.indexOf(value)}
               width={width / options.length}

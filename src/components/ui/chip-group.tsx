@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { XStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { Chip } from './chip';
 
@@ -21,7 +21,8 @@ export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
     <XStack role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$xs">
       {options.map((option) => (
         // The limit keeps a chip that wraps to a row of its own from filling it.
-        <XStack key={String(option)} flexGrow={1} minWidth={minWidth} maxWidth="40%">
+        // It is on a column, because on a phone a row with a growing child swells to its limit.
+        <YStack key={String(option)} flexGrow={1} minWidth={minWidth} maxWidth="40%">
           <Chip
             role="radio"
             label={nameOf(option)}
@@ -29,7 +30,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
             onPress={() => onChange(option)}
             grows
           />
-        </XStack>
+        </YStack>
       ))}
     </XStack>
   );

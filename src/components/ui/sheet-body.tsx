@@ -24,6 +24,7 @@ export function SheetBody({ title, insets, isOpen, onClose, children }: SheetBod
   const { height } = useWindowDimensions();
   return (
     <YStack
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-hidden={!isOpen}

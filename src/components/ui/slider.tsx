@@ -55,6 +55,7 @@ export function Slider(props: SliderProps): ReactNode {
   const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(!disabled)
+    .maxDistance(KNOB / 2)
     .onStart(({ x }) => onChange(valueAt(x)));
 
   return (

@@ -1,7 +1,8 @@
 import { type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSizeContext, FloatingCard } from '@/components/ui/control-card';
+import { CardSizeContext } from '@/components/ui/card-size';
+import { FloatingCard } from '@/components/ui/control-card';
 import { DeleteSheet } from '@/components/ui/delete-sheet';
 import { EmptyList } from '@/components/ui/empty-list';
 import { EmptyState } from '@/components/ui/empty-state';

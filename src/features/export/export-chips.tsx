@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardSizeContext, useIsCardNarrow } from '@/components/ui/card-size';
 import { Chip } from '@/components/ui/chip';
-import { CardSizeContext, useIsCardNarrow } from '@/components/ui/control-card';
 import { ROOMY_CARD } from '@/constants/metrics';
 import { selectIsTaking } from '@/features/playback/slice';
 import { useAppSelector } from '@/store/hooks';

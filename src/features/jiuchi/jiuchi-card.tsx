@@ -2,8 +2,9 @@ import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
+import { CardSizeContext } from '@/components/ui/card-size';
 import { ChipGroup } from '@/components/ui/chip-group';
-import { CardSizeContext, ControlCard } from '@/components/ui/control-card';
+import { ControlCard } from '@/components/ui/control-card';
 import { VolumeRow } from '@/components/ui/volume-slider';
 import { PlayStopButton } from '@/features/playback/play-stop-button';
 import { settingsChanged } from '@/features/settings/slice';

@@ -3,13 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Rect } from '@/lib/layout/rect';
 
-const styles = StyleSheet.create({
+const SLOT = StyleSheet.create({
   // Touches that miss its controls fall through to the drum's rim.
   placed: { position: 'absolute', pointerEvents: 'box-none' },
-  hidden: { display: 'none' },
+  // Not `display: none`, which on iOS destroys the native views, with their gestures and video.
+  hidden: { position: 'absolute', width: 0, height: 0, overflow: 'hidden', opacity: 0 },
 });
 
-/** A place on the drum screen. With no rectangle it is hidden, but what it holds stays mounted. */
-export function StageSlot({ rect, children }: { rect?: Rect; children: ReactNode }): ReactNode {
-  return <View style={rect ? [styles.placed, rect] : styles.hidden}>{children}</View>;
+type StageSlotProps = { rect?: Rect; staysMounted?: boolean; children: ReactNode };
+
+/** A place on the drum screen, hidden when it has no rectangle. */
+export function StageSlot({ rect, staysMounted, children }: StageSlotProps): ReactNode {
+  if (!rect && !staysMounted) return null;
+  return (
+    <View collapsable={false} aria-hidden={!rect} style={rect ? [SLOT.placed, rect] : SLOT.hidden}>
+      {children}
+    </View>
+  );
 }

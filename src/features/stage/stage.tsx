@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CardSizeContext } from '@/components/ui/control-card';
+import { CardSizeContext, NO_CARD } from '@/components/ui/card-size';
 import { TimingMeter } from '@/features/coach/timing-meter';
 import { Drum } from '@/features/drum/drum';
 import { DrumVolume } from '@/features/drum/drum-volume';
@@ -21,7 +21,7 @@ import { ModeTabs } from './mode-tabs';
 import { StageSlot } from './slot';
 import { StageHeader } from './stage-header';
 
-/** The drum screen: one stable tree, so that rotating, folding or hiding remounts nothing. */
+/** The drum screen: one stable tree, so that rotating or folding remounts nothing. */
 export function Stage({ card }: { card: ReactNode }): ReactNode {
   const { wash, page } = useColours();
   const window = useWindowDimensions();
@@ -55,15 +55,17 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
       <StageSlot rect={layout.header}>
         {areControlsHidden ? <HiddenControlsHeader /> : <StageHeader />}
       </StageSlot>
-      <StageSlot rect={layout.player}>
+      <StageSlot rect={layout.player} staysMounted>
         {mode === 'video' && <VideoPane isOnScreen={layout.player !== undefined} />}
       </StageSlot>
-      <StageSlot rect={layout.meter}>{mode === 'jiuchi' && <TimingMeter />}</StageSlot>
+      <StageSlot rect={layout.meter} staysMounted>
+        {mode === 'jiuchi' && <TimingMeter />}
+      </StageSlot>
       <StageSlot rect={layout.volume}>
         <DrumVolume />
       </StageSlot>
-      <StageSlot rect={layout.card}>
-        <CardSizeContext value={layout.card ?? window}>{card}</CardSizeContext>
+      <StageSlot rect={layout.card} staysMounted>
+        <CardSizeContext value={layout.card ?? NO_CARD}>{card}</CardSizeContext>
       </StageSlot>
       <StageSlot rect={layout.tabBar}>
         <ModeTabs />

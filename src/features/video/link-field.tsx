@@ -11,11 +11,12 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { addVideo } from './links';
 
-export function LinkField(): ReactNode {
+type LinkFieldProps = { text: string; setText: (text: string) => void };
+
+export function LinkField({ text, setText }: LinkFieldProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector((state) => state.video.isOnline);
-  const [text, setText] = useState('');
   const [refusedText, setRefusedText] = useState<string | null>(null);
 
   function add(): void {

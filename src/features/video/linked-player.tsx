@@ -63,10 +63,11 @@ export function LinkedPlayer({ link, isOnScreen }: LinkedPlayerProps): ReactNode
   useEffect(
     function playOrPause() {
       if (!isReady) return;
-      const shouldPlay = isSource && (isAskedToPlay || isPlaying || resumesWhenSeen.current);
-      resumesWhenSeen.current = shouldPlay && !canBeSeen;
-      if (shouldPlay && canBeSeen) controls.current?.play();
-      else controls.current?.pause();
+      // What the player reports is never sent back as a command, or the two would chase each other.
+      const shouldStart = isSource && (isAskedToPlay || resumesWhenSeen.current);
+      resumesWhenSeen.current = (shouldStart || isPlaying) && !canBeSeen;
+      if (!isSource || !canBeSeen) controls.current?.pause();
+      else if (shouldStart) controls.current?.play();
     },
     [isReady, isSource, isAskedToPlay, isPlaying, canBeSeen],
   );

@@ -30,6 +30,21 @@ test("it stays paused when the player's own button pauses it", async () => {
   expect(video.state).toBe('paused');
 });
 
+test('it settles after a quick pause and play inside the player', async () => {
+  const { video } = await openPlaying();
+  video.pause();
+  await wait(20);
+  video.play();
+
+  const statesSeen = new Set();
+  for (let steps = 0; steps < 40; steps++) {
+    await wait(5);
+    statesSeen.add(video.state);
+  }
+
+  expect([...statesSeen]).toEqual(['playing']);
+});
+
 test('choosing another video plays that one', async () => {
   const { video } = await openPlaying();
   await addLink('youtu.be/bbbbbbbbbbb');

@@ -1,9 +1,10 @@
-import { type ReactNode, use, useEffect } from 'react';
+import { type ReactNode, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack } from 'tamagui';
 
+import { CardSizeContext } from '@/components/ui/card-size';
 import { Chip } from '@/components/ui/chip';
-import { CardSizeContext, FloatingCard } from '@/components/ui/control-card';
+import { FloatingCard } from '@/components/ui/control-card';
 import { TOUCH_TARGET } from '@/constants/metrics';
 import type { Practice } from '@/features/play-along/practice';
 import { RepeatChip } from '@/features/play-along/repeat-chip';
@@ -23,21 +24,23 @@ export function VideoCard(): ReactNode {
   const turn = useAppSelector(selectVideoTurn);
   // Where the player has the list's room, one row is all that is left.
   const isOneRow = use(CardSizeContext).height < 2 * TOUCH_TARGET;
+  // Kept here, so that it outlasts a turn of the screen that leaves no room for the field.
+  const [pastedText, setPastedText] = useState('');
   useEffect(() => void dispatch(videos.read()), [dispatch]);
 
+  if (link && isOneRow) {
+    return (
+      <PracticeRow link={link}>
+        <ListChip link={link} />
+      </PracticeRow>
+    );
+  }
   return (
-    <>
-      <FloatingCard display={isOneRow ? 'none' : 'flex'} flex={1} padding="$sm" gap="$xs">
-        <LinkField />
-        <LinkList />
-        {link && turn === 'player' && <PracticeRow link={link} />}
-      </FloatingCard>
-      {link && isOneRow && (
-        <PracticeRow link={link}>
-          <ListChip link={link} />
-        </PracticeRow>
-      )}
-    </>
+    <FloatingCard flex={1} padding="$sm" gap="$xs">
+      <LinkField text={pastedText} setText={setPastedText} />
+      <LinkList />
+      {link && turn === 'player' && <PracticeRow link={link} />}
+    </FloatingCard>
   );
 }
 

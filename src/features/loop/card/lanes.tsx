@@ -1,6 +1,6 @@
 import { type ReactNode, use } from 'react';
 
-import { CardSizeContext } from '@/components/ui/control-card';
+import { CardSizeContext } from '@/components/ui/card-size';
 import { DRUMS } from '@/constants/drums';
 import { ROOMY_CARD } from '@/constants/metrics';
 import { useHeardBeats } from '@/features/playback/use-heard-beats';

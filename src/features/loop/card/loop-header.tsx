@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
+import { useIsCardNarrow } from '@/components/ui/card-size';
 import { Chip } from '@/components/ui/chip';
-import { useIsCardNarrow } from '@/components/ui/control-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Label } from '@/components/ui/label';
 import { TOUCH_TARGET } from '@/constants/metrics';
