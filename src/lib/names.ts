@@ -1,10 +1,11 @@
 export const LONGEST_NAME = 60;
 
-/** As it is stored: composed, on one line, and trimmed of every kind of space. */
+/** As it is stored: composed, on one line, and trimmed of every kind of space, zero-width too. */
 export function tidyName(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\r\n\t]+/g, ' ')
+    .replaceAll('\u200b', '')
     .trim();
 }
 

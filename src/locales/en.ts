@@ -35,7 +35,6 @@ export const en = {
     diskFull: 'There is not enough free space on this device for this file',
     pickerFailed: "The file couldn't be opened. Try again.",
     songMissing: 'This file has gone. Delete it here and import it again.',
-    repeatTooShort: 'Play on to the end of the part, then mark B',
   },
   modes: {
     label: 'Practice mode',
@@ -82,18 +81,16 @@ export const en = {
   jiuchi: {
     pattern: 'Jiuchi pattern',
     volume: 'Jiuchi volume',
-    said: {
-      teke: 'te ke',
-      tenke: 'ten ke',
-      tenTeke: 'ten te ke',
-      accentTeke: 'TEN te ke',
-      tenAccent: 'ten TEN',
-    },
-    hands: { two: 'R L', three: 'R RL' },
+    hands: { R: 'R', L: 'L' },
   },
   loop: {
     untitled: 'Untitled loop',
-    status: { fresh: 'Record a lane to begin', edited: 'Edited · draft kept', saved: 'Saved' },
+    status: {
+      fresh: 'Record a lane to begin',
+      edited: 'Edited · draft kept',
+      saved: 'Saved',
+      unstored: "Couldn't be kept",
+    },
     length: 'Length',
     oneBar: '1 bar',
     bars: '{{bars}} bars',
@@ -140,6 +137,7 @@ export const en = {
     unsaved: 'Save the changes in your Draft?',
     discard: 'Discard',
     examples: { lanterns: 'Evening Lanterns', gallop: 'Mountain Gallop' },
+    unstored: 'Your latest changes are not stored yet. Free some space before you close the app.',
   },
   export: {
     title: 'Export WAV',
@@ -159,6 +157,7 @@ export const en = {
     fileName: '{{name}} (practice)',
     fileNameWithout: '{{name}} (practice for {{drums}})',
     separator: ', ',
+    short: 'Practice',
   },
   steps: {
     title: '{{drum}} part',

@@ -37,7 +37,6 @@ export const ja: Strings = {
     diskFull: '端末の空き容量が足りないため、取り込めません',
     pickerFailed: 'ファイルを開けませんでした。もう一度お試しください。',
     songMissing: 'ファイルが見つかりません。削除してから、もう一度取り込んでください。',
-    repeatTooShort: '区間の終わりまで再生してから、B点を設定してください',
   },
   modes: {
     label: '練習モード',
@@ -84,18 +83,16 @@ export const ja: Strings = {
   jiuchi: {
     pattern: '地打ちの種類',
     volume: '地打ちの音量',
-    said: {
-      teke: 'テケ',
-      tenke: 'テンケ',
-      tenTeke: 'テン テケ',
-      accentTeke: 'テン テケ',
-      tenAccent: 'テン テン',
-    },
-    hands: { two: '右 左', three: '右 右左' },
+    hands: { R: '右', L: '左' },
   },
   loop: {
     untitled: '無題のループ',
-    status: { fresh: 'まずは録音から', edited: '編集中・下書き保存', saved: '保存済み' },
+    status: {
+      fresh: 'まずは録音から',
+      edited: '編集中・下書き保存',
+      saved: '保存済み',
+      unstored: '保存できていません',
+    },
     length: '長さ',
     oneBar: '1小節',
     bars: '{{bars}}小節',
@@ -143,6 +140,8 @@ export const ja: Strings = {
     unsaved: '下書きの変更を保存しますか？',
     discard: '破棄',
     examples: { lanterns: '宵の提灯', gallop: '峠の早駆け' },
+    unstored:
+      '直前の変更を保存できていません。アプリを終了する前に、端末の空き容量を増やしてください。',
   },
   export: {
     title: 'WAV書き出し',
@@ -162,6 +161,7 @@ export const ja: Strings = {
     fileName: '{{name}}（練習用）',
     fileNameWithout: '{{name}}（{{drums}}の練習用）',
     separator: '・',
+    short: '練習用',
   },
   steps: {
     title: '{{drum}}のパート',

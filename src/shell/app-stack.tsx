@@ -1,12 +1,14 @@
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useIsAnySheetOpen } from '@/components/ui/sheet-presence';
+import { TouchShield } from '@/components/ui/touch-shield';
 import { NoticeToast } from '@/features/notices/notice-toast';
 import { useColours } from '@/hooks/use-colours';
+import { useJustChanged } from '@/hooks/use-just-changed';
 
 /** A route that draws only a sheet, over the screen that opened it. */
 const SHEET_ROUTE = {
@@ -18,6 +20,8 @@ const SHEET_ROUTE = {
 export function AppStack(): ReactNode {
   const { page } = useColours();
   const isUnderSheet = useIsAnySheetOpen();
+  const [screen] = useSegments();
+  const isScreenNew = useJustChanged(screen);
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     // Were it collapsable, each change of `aria-hidden` would move the stack to another native parent.
@@ -36,6 +40,7 @@ export function AppStack(): ReactNode {
         <Stack.Screen name="export" options={SHEET_ROUTE} />
         <Stack.Screen name="practice-track" options={SHEET_ROUTE} />
       </Stack>
+      {isScreenNew && <TouchShield />}
       <NoticeToast />
     </View>
   );

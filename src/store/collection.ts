@@ -1,9 +1,7 @@
 import { createSlice, type Dispatch, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
 
 import type { Guard } from '@/lib/guards';
-import type { Records } from '@/lib/storage/records';
-
-type Reading = 'pending' | 'done' | 'failed';
+import type { Reading, Records } from '@/lib/storage/records';
 
 /** The newest item comes first. */
 type CollectionState<Item> = { items: Item[]; reading: Reading };

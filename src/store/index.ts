@@ -14,6 +14,7 @@ import { backingSlice } from '@/features/backing/slice';
 import { draftSlice } from '@/features/loop/draft-slice';
 import { takeSlice } from '@/features/loop/take-slice';
 import { noticesSlice } from '@/features/notices/slice';
+import { unstoredSlice } from '@/features/notices/unstored-slice';
 import { playbackSlice } from '@/features/playback/slice';
 import { projects } from '@/features/projects/collection';
 import { savingSlice } from '@/features/projects/saving-slice';
@@ -36,6 +37,7 @@ const reducer = combineSlices(
   songs,
   stageSlice,
   takeSlice,
+  unstoredSlice,
   videos,
   videoSlice,
 );

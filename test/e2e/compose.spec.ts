@@ -78,3 +78,25 @@ test("a double tap on Save does not land on the sheet's own buttons", async ({ p
 
   await expect(page.getByRole('dialog', { name: 'Save' })).toBeVisible();
 });
+
+test('a double tap on Make track makes the track', async ({ page }) => {
+  await openExample(page);
+  await control(page, 'Practice track').tap();
+  await control(page, 'Make track').tap({ trial: true });
+  const { x, y } = await pointOn(control(page, 'Make track'), -0.5);
+  const download = page.waitForEvent('download');
+
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
+
+  expect(decodeWav(readFileSync(await (await download).path())).durationMs).toBe(44_000);
+});
+
+test('on a short screen, the lane being recorded scrolls into view', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 400 });
+  await page.goto('/loop');
+
+  await control(page, 'Record Shime-daiko').tap();
+
+  await expect(control(page, 'Shime-daiko timeline')).toBeInViewport({ ratio: 1 });
+});

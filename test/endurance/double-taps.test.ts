@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { openApp, wait } from '../support/app';
 import { fixture } from '../support/fixtures';
-import { openEditor } from '../support/loop';
+import { openEditor, startTake } from '../support/loop';
 import { don, loopOf, recordsOn } from '../support/stored';
 import { button, press, tap } from '../support/touches';
 
@@ -29,6 +29,16 @@ test('a slower double tap on Record does not stop the take', async () => {
   await press('Record Taiko');
 
   expect(app.state().playback.state).toBe('countIn');
+});
+
+test('a double tap on Stop recording does not start another take', async () => {
+  const app = await openEditor();
+  await startTake([500]);
+
+  await press('Stop recording');
+  await press('Record Taiko');
+
+  expect(app.state().playback.state).toBe('idle');
 });
 
 test.each(['Save', 'Save as copy'])(

@@ -1,5 +1,7 @@
 import { within } from 'expo-router/testing-library';
 
+import { DOUBLE_TAP_MS } from '@/hooks/use-just-changed';
+
 import { openApp, wait } from './app';
 import { deviceWith, loopOf, storedDraft, storedSettings } from './stored';
 import { button, CENTRE, press, strike } from './touches';
@@ -33,4 +35,5 @@ export async function startTake(timesMs, drum = 'Taiko') {
 export async function recordTake(timesMs) {
   await startTake(timesMs);
   await wait(4 * BAR_MS);
+  await wait(DOUBLE_TAP_MS);
 }

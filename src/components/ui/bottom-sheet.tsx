@@ -6,13 +6,13 @@ import { Sheet } from 'tamagui';
 
 import { WIDEST_CARD } from '@/constants/metrics';
 import { useBackButton } from '@/hooks/use-back-button';
-import { useDelayed } from '@/hooks/use-delayed';
+import { DOUBLE_TAP_MS, useJustChanged } from '@/hooks/use-just-changed';
 
 import { SheetBody } from './sheet-body';
 import { useCountAsOpenSheet } from './sheet-presence';
 import { TouchShield } from './touch-shield';
 
-const SLIDE_MS = 300;
+const SLIDE_MS = DOUBLE_TAP_MS;
 
 export type SheetProps = { isOpen: boolean; onClose: () => void };
 
@@ -25,13 +25,12 @@ type BottomSheetProps = SheetProps & {
 
 /** Mounted only while it shows, since the drum screen has many and should stay light. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
-  const wasOpen = useDelayed(props.isOpen, SLIDE_MS);
-  if (!props.isOpen && !wasOpen) return null;
+  const isSliding = useJustChanged(props.isOpen, false);
+  if (!props.isOpen && !isSliding) return null;
   return (
     <>
       <SlidingSheet {...props} />
-      {/* While it slides, the second half of a double tap would land on some other control. */}
-      {props.isOpen !== wasOpen && <TouchShield />}
+      {isSliding && <TouchShield />}
     </>
   );
 }

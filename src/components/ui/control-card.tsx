@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import { styled, YStack } from 'tamagui';
 
@@ -11,10 +11,17 @@ export const FloatingCard = styled(YStack, {
 });
 
 /** A floating card that fills its place, and scrolls where its controls need more. */
-export function ControlCard({ children }: { children: ReactNode }): ReactNode {
+export function ControlCard({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   return (
     <FloatingCard flex={1}>
       <ScrollView
+        ref={ref}
         alwaysBounceVertical={false}
         persistentScrollbar
         style={{ borderRadius: RADII.card }}

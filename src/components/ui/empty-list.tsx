@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'tamagui';
 
+import type { Reading } from '@/lib/storage/records';
+
 import { Chip } from './chip';
 import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 
 type EmptyListProps = {
-  reading: 'pending' | 'done' | 'failed';
+  reading: Reading;
   onRetry: () => void;
   /** Shown once the list is known to be empty. */
   children: ReactNode;

@@ -5,7 +5,7 @@ import { Portal } from 'tamagui';
 
 import { ABOVE_SHEETS } from '@/constants/metrics';
 
-/** Swallows every touch on the screen. */
+/** Swallows every touch, so that the second half of a double tap cannot land on a new control. */
 export function TouchShield(): ReactNode {
   return (
     <Portal zIndex={ABOVE_SHEETS}>

@@ -44,6 +44,16 @@ test('Play after Pause carries on from the same place', async () => {
   expect(app.audio.heard.at(-1).fromMs).toBe(pausedAtMs);
 });
 
+test('Play starts again after a paused song was moved to its end', async () => {
+  const { audio } = await openPlaying();
+  await press('Pause');
+  await seekTo(1);
+
+  await play();
+
+  expect(audio.heard.at(-1)).toMatchObject({ fromMs: 0, endedAt: null });
+});
+
 test('a seek while it is still loading is where it starts', async () => {
   const app = await openApp('/backing');
   await importFile(app);
@@ -159,12 +169,13 @@ describe('A–B repeat', () => {
     expect(elapsed()).toHaveTextContent('0:40');
   });
 
-  test('is still there after a restart', async () => {
+  test('is still there after a restart, and plays from A', async () => {
     const app = await openPlaying();
     await markRepeat(0.25, 0.3);
 
-    await reopenApp(app, '/backing');
+    const { audio } = await reopenApp(app, '/backing');
+    await play();
 
-    expect(button('A–B repeat: clear 0:30–0:36')).toBeOnTheScreen();
+    expect(audio.heard).toMatchObject([{ fromMs: 30_000 }]);
   });
 });

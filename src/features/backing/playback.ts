@@ -1,5 +1,5 @@
 import { noticeShown } from '@/features/notices/slice';
-import { NORMAL_SPEED, repeatTarget } from '@/features/play-along/practice';
+import { NORMAL_SPEED, repeatStart, repeatTarget } from '@/features/play-along/practice';
 import {
   claimPlayback,
   failPlayback,
@@ -20,16 +20,21 @@ export function selectChosenSong({ backing, songs }: RootState): Song | undefine
   return songs.items.find(({ id }) => id === backing.chosenId);
 }
 
+function isPartWayThrough({ backing: { chosenId, positionMs } }: RootState, song: Song): boolean {
+  return chosenId === song.id && positionMs > 0 && positionMs < song.durationMs - ALL_BUT_OVER_MS;
+}
+
 function startSong(song: Song): AppThunk {
   return (dispatch, getState, { documents, songPlayer }) => {
     if (!documents.exists(song.localUri)) {
       dispatch(noticeShown({ message: 'songMissing' }));
       return;
     }
-    const { chosenId, positionMs } = getState().backing;
     onCancel(dispatch(claimPlayback('song')), songPlayer.stop);
-    if (chosenId !== song.id || positionMs > song.durationMs - ALL_BUT_OVER_MS)
+    if (!isPartWayThrough(getState(), song)) {
       dispatch(songChosen(song.id));
+      dispatch(songMoved(repeatStart(song.practice) ?? 0));
+    }
     const uri = documents.uri(song.localUri);
     void dispatch(followStart(songPlayer.play(uri, getState().backing.positionMs)));
   };
@@ -42,11 +47,13 @@ export function playOrPause(song: Song): AppThunk {
       dispatch(startSong(song));
     } else if (playback.isPreparing) {
       dispatch(stopPlayback());
-    } else if (playback.state === 'paused') {
-      void dispatch(followStart(songPlayer.resume()));
-    } else {
+    } else if (playback.state === 'playing') {
       songPlayer.pause();
       dispatch(stateReached('paused'));
+    } else if (isPartWayThrough(getState(), song)) {
+      void dispatch(followStart(songPlayer.resume()));
+    } else {
+      dispatch(startSong(song));
     }
   };
 }
@@ -77,8 +84,7 @@ export function wireBacking({ dispatch, getState, watch, songPlayer }: Wiring): 
     const song = selectChosenSong(getState());
     dispatch(ending === 'failed' ? failPlayback() : stopPlayback());
     if (ending !== 'finished' || !song) return;
-    const targetMs = repeatTarget(song.practice, Infinity);
-    dispatch(songMoved(targetMs ?? 0));
-    if (targetMs !== null) dispatch(startSong(song));
+    dispatch(songMoved(0));
+    if (repeatStart(song.practice) !== null) dispatch(startSong(song));
   });
 }

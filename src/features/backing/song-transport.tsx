@@ -6,7 +6,6 @@ import type { Practice } from '@/features/play-along/practice';
 import { RepeatChip } from '@/features/play-along/repeat-chip';
 import { SpeedChip } from '@/features/play-along/speed-chip';
 import { selectIsRunning } from '@/features/playback/slice';
-import { range } from '@/lib/numbers';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { songs } from './collection';
@@ -14,8 +13,10 @@ import { playOrPause, selectChosenSong } from './playback';
 import { SeekBar } from './seek-bar';
 import { selectSongPosition } from './slice';
 
-/** The audio player takes any rate up to 2, so it is offered in steps of 5%. */
-const RATES = range(41).map((step) => step * 0.05);
+/** The audio player takes any rate, so it is offered in steps of 5%. */
+const RATES = [
+  0.5, 0.55, 0.6, 0.65, 0.7, 0.75, 0.8, 0.85, 0.9, 0.95, 1, 1.05, 1.1, 1.15, 1.2, 1.25,
+];
 
 export function SongTransport(): ReactNode {
   const dispatch = useAppDispatch();

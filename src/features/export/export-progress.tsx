@@ -43,7 +43,7 @@ export function ExportProgress({ job }: { job: WavJob }): ReactNode {
       )}
       <ButtonRow>
         <Chip label={t(file ? 'common.done' : 'common.cancel')} onPress={goBack} grows />
-        {result === 'failed' && (
+        {(result === 'failed' || result === 'cancelled') && (
           <Chip label={t('common.tryAgain')} onPress={retry} isTinted grows />
         )}
         {file && (

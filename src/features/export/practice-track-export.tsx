@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
 import { Label } from '@/components/ui/label';
 import { SteppedSlider } from '@/components/ui/stepped-slider';
+import { TouchShield } from '@/components/ui/touch-shield';
 import { DRUMS } from '@/constants/drums';
 import { nameOfDraft } from '@/features/loop/wording';
+import { useJustChanged } from '@/hooks/use-just-changed';
 import { totalFrames } from '@/lib/audio/score';
 import { formatDuration } from '@/lib/format';
 import { framesToMs } from '@/lib/rhythm/time';
@@ -23,9 +25,11 @@ const SUGGESTED_REPEATS = 4;
 export function PracticeTrackExport(): ReactNode {
   const { t } = useTranslation();
   const [job, setJob] = useState<WavJob | null>(null);
+  const hasJustBegun = useJustChanged(job);
   return (
     <ExportSheet title={t('practiceTrack.title')}>
       {job ? <ExportProgress job={job} /> : <RepeatsForm onSubmit={setJob} />}
+      {hasJustBegun && <TouchShield />}
     </ExportSheet>
   );
 }

@@ -6,25 +6,8 @@ import { Label } from '@/components/ui/label';
 import { StepLight } from '@/features/playback/step-light';
 import { useHeardBeats } from '@/features/playback/use-heard-beats';
 import { range } from '@/lib/numbers';
-import type { Pattern } from '@/lib/rhythm/patterns';
+import { type Pattern, spokenSteps } from '@/lib/rhythm/patterns';
 import { BEATS_PER_BAR } from '@/lib/rhythm/time';
-import type { Strings } from '@/locales/en';
-
-type Figure = {
-  said: keyof Strings['jiuchi']['said'];
-  hands: keyof Strings['jiuchi']['hands'];
-};
-
-/** How each pattern's beats are said and played, repeating through the bar. */
-const FIGURES: Record<Exclude<Pattern, 'click'>, Figure[]> = {
-  straight: [{ said: 'teke', hands: 'two' }],
-  swing: [{ said: 'tenke', hands: 'two' }],
-  horse: [{ said: 'tenTeke', hands: 'three' }],
-  matsuri: [
-    { said: 'accentTeke', hands: 'three' },
-    { said: 'tenAccent', hands: 'two' },
-  ],
-};
 
 function TileText({ pattern, beat }: { pattern: Pattern; beat: number }): ReactNode {
   const { t } = useTranslation();
@@ -35,17 +18,16 @@ function TileText({ pattern, beat }: { pattern: Pattern; beat: number }): ReactN
       </Label>
     );
   }
-  const { said, hands } = FIGURES[pattern][beat % FIGURES[pattern].length];
-  return (
-    <>
-      <Label size="small" bold textAlign="center">
-        {t(`jiuchi.said.${said}`)}
+  return spokenSteps(pattern, beat).map(({ said, hand, accent }, index) => (
+    <YStack key={index} alignItems="center">
+      <Label size="small" bold={accent} tone={accent ? 'ink' : 'quiet'}>
+        {t(`syllables.${said}`)}
       </Label>
-      <Label size="small" tone="quiet">
-        {t(`jiuchi.hands.${hands}`)}
+      <Label size="micro" tone="quiet">
+        {t(`jiuchi.hands.${hand}`)}
       </Label>
-    </>
-  );
+    </YStack>
+  ));
 }
 
 export function BeatTiles({ pattern, tempo }: { pattern: Pattern; tempo: number }): ReactNode {
@@ -60,9 +42,16 @@ export function BeatTiles({ pattern, tempo }: { pattern: Pattern; tempo: number 
             step={beat}
             stepsPerBeat={1}
           />
-          <YStack flexGrow={1} minHeight={52} alignItems="center" justifyContent="center">
+          <XStack
+            flexGrow={1}
+            flexWrap="wrap"
+            minHeight={52}
+            alignContent="center"
+            justifyContent="center"
+            columnGap="$xs"
+          >
             <TileText pattern={pattern} beat={beat} />
-          </YStack>
+          </XStack>
         </YStack>
       ))}
     </XStack>

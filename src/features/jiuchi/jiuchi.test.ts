@@ -54,12 +54,13 @@ test('tap tempo follows where the finger lands, however long it stays', async ()
   expect(screen.getByLabelText('120 BPM')).toBeOnTheScreen();
 });
 
-test("the beat tiles show the pattern's syllables", async () => {
+test("the beat tiles show the pattern's syllables over their hands", async () => {
   await openApp('/jiuchi');
 
-  await choose('Horse');
+  await choose('Matsuri');
 
-  expect(screen.getAllByText('ten te ke')).toHaveLength(4);
+  const words = screen.getAllByText(/^(ten|te|ke|R|L)$/).map(({ props }) => `${props.children} `);
+  expect(words.join('')).toBe('ten R te R ke L ten R ten L '.repeat(2));
 });
 
 test('its volume changes without restarting it', async () => {

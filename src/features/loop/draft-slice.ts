@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import type { DrumType } from '@/constants/drums';
 import { DEFAULT_TEMPO } from '@/lib/rhythm/tempo';
 
-import { emptyLoop, type Loop, type Track } from './model';
+import { emptyLoop, hiddenHits, type Loop, type Track } from './model';
 
 /** What the editor works on. */
 export type Draft = {
@@ -49,7 +49,8 @@ export const draftSlice = createSlice({
     },
     trackCleared(draft, { payload: drum }: PayloadAction<DrumType>) {
       const track = draft.loop.tracks[drum];
-      if (track.hits.length > 0) edit(draft, track, { hits: [], previousHits: track.hits });
+      const hits = hiddenHits(track.hits, draft.loop.bars);
+      if (hits.length < track.hits.length) edit(draft, track, { hits, previousHits: track.hits });
     },
   },
   selectors: { selectLoop: (draft) => draft.loop },

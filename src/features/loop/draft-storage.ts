@@ -33,8 +33,8 @@ export async function keepDraft(wiring: Wiring): Promise<void> {
     // Later changes do not put it off, or a long take would go unsaved until its end.
     () => (autosave ??= setTimeout(storeDraft, AUTOSAVE_MS)),
   );
-  system.onPhaseChange((phase) => {
-    if (phase === 'active') return;
+  // On returning too, since the user may have been away to free some space.
+  system.onPhaseChange(() => {
     if (autosave === undefined) void records.flush();
     else storeDraft();
   });

@@ -1,7 +1,7 @@
 import { act, screen, within } from 'expo-router/testing-library';
 
 import { wait } from '@test/support/app';
-import { BAR_MS, marksIn, openEditor } from '@test/support/loop';
+import { BAR_MS, marksIn, openEditor, ticksOf } from '@test/support/loop';
 import { don, loopOf, recordsOn } from '@test/support/stored';
 import {
   button,
@@ -72,6 +72,15 @@ test('hits hidden by fewer bars return with more', async () => {
   await chooseFromSheet('Length: 1 bar', '2 bars');
 
   expect(marksIn('Taiko')).toHaveLength(2);
+});
+
+test('clearing a lane keeps the hits that a shorter loop hides', async () => {
+  const app = await openEditor({ ...TWO_HITS, bars: 1 });
+
+  await press('More actions for Taiko');
+  await press('Clear lane');
+
+  expect(ticksOf(app)).toEqual([2400]);
 });
 
 test('clearing a lane can be undone', async () => {

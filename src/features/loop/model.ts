@@ -1,6 +1,7 @@
 import type { DrumType, Zone } from '@/constants/drums';
 import { PATTERNS } from '@/lib/rhythm/patterns';
 import { TICKS_PER_BAR } from '@/lib/rhythm/time';
+import { VELOCITY } from '@/lib/rhythm/velocity';
 
 export const BAR_COUNTS = [1, 2, 4, 8, 16] as const;
 type BarCount = (typeof BAR_COUNTS)[number];
@@ -8,6 +9,13 @@ type BarCount = (typeof BAR_COUNTS)[number];
 export const BACKINGS = ['none', ...PATTERNS] as const;
 
 export type Hit = { tick: number; zone: Zone; velocity: number };
+
+/** The strokes that a part is written with. */
+export const STROKES = {
+  don: { zone: 'don', velocity: VELOCITY.full },
+  soft: { zone: 'don', velocity: VELOCITY.soft },
+  ka: { zone: 'ka', velocity: VELOCITY.full },
+} as const;
 
 export type Track = {
   volume: number;

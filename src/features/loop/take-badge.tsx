@@ -4,18 +4,15 @@ import { XStack } from 'tamagui';
 
 import { Icon } from '@/components/ui/icon';
 import { Label } from '@/components/ui/label';
-import { useAppSelector } from '@/store/hooks';
 
-import { useHeardPage } from './use-heard-page';
+import { useTakeProgress } from './use-heard-page';
 
 /** A take's progress, for when the lanes are hidden. */
 export function TakeBadge(): ReactNode {
   const { t } = useTranslation();
-  const bars = useAppSelector((state) => state.draft.loop.bars);
-  const bar = (useHeardPage(1) ?? 0) + 1;
+  const { bar, bars } = useTakeProgress();
   return (
     <XStack
-      marginRight="auto"
       alignItems="center"
       gap="$xs"
       paddingHorizontal="$md"

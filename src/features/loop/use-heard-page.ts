@@ -14,3 +14,9 @@ export function useHeardPage(barsPerPage: number): number | null {
     return Math.floor(clamp(bar, 0, bars - 1) / barsPerPage);
   });
 }
+
+/** The bar being recorded, counted from 1, and how many there are. */
+export function useTakeProgress(): { bar: number; bars: number } {
+  const bars = useAppSelector((state) => state.draft.loop.bars);
+  return { bar: (useHeardPage(1) ?? 0) + 1, bars };
+}

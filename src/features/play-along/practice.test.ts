@@ -6,8 +6,8 @@ test('a B before its A swaps with it', () => {
   expect(marked(9000, 4000)).toMatchObject({ fromMs: 4000, toMs: 9000 });
 });
 
-test('a B on top of its A is refused', () => {
-  expect(marked(9000, 9100)).toBeNull();
+test('a B on top of its A takes that A back', () => {
+  expect(marked(9000, 9100)).toEqual(UNPRACTISED);
 });
 
 test("only a player's rates from 50% to 125% are offered", () => {

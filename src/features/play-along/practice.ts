@@ -31,14 +31,19 @@ export function speedsAmong(rates: number[]): number[] {
     .sort((a, b) => a - b);
 }
 
-/** Marks A, then B, then clears both. Null if B would be too close to A to repeat. */
-export function withNextMark(practice: Practice, positionMs: number): Practice | null {
+/** Marks A, then B, then clears both. A B on top of its A takes that A back. */
+export function withNextMark(practice: Practice, positionMs: number): Practice {
   const { fromMs, toMs } = practice;
   const markMs = Math.round(positionMs);
   if (fromMs === null) return { ...practice, fromMs: markMs };
-  if (toMs !== null) return { ...practice, fromMs: null, toMs: null };
-  if (Math.abs(markMs - fromMs) < SHORTEST_REPEAT_MS) return null;
+  const isOnA = Math.abs(markMs - fromMs) < SHORTEST_REPEAT_MS;
+  if (toMs !== null || isOnA) return { ...practice, fromMs: null, toMs: null };
   return { ...practice, fromMs: Math.min(fromMs, markMs), toMs: Math.max(fromMs, markMs) };
+}
+
+/** A, if there is a part to repeat. */
+export function repeatStart({ fromMs, toMs }: Practice): number | null {
+  return toMs === null ? null : fromMs;
 }
 
 /** Where to jump back to from this position, or null to carry on. */

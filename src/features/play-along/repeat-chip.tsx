@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
-import { noticeShown } from '@/features/notices/slice';
+import { useJustChanged } from '@/hooks/use-just-changed';
 import { formatDuration } from '@/lib/format';
 import type { RootState } from '@/store';
 import { useAppStore } from '@/store/hooks';
@@ -28,18 +28,16 @@ export function RepeatChip({ practice, selectPositionMs, onChange }: RepeatChipP
   const { t } = useTranslation();
   const store = useAppStore();
 
-  function mark(): void {
-    const marked = withNextMark(practice, selectPositionMs(store.getState()));
-    if (marked) onChange(marked);
-    else store.dispatch(noticeShown({ message: 'repeatTooShort' }));
-  }
+  // A double tap on B would clear the marks that it has just made.
+  const isJustMarked = useJustChanged(practice.toMs) && practice.toMs !== null;
 
   return (
     <Chip
       {...wording(t, practice)}
       icon={practice.toMs === null ? undefined : 'close'}
       isTinted={practice.fromMs !== null}
-      onPress={mark}
+      disabled={isJustMarked}
+      onPress={() => onChange(withNextMark(practice, selectPositionMs(store.getState())))}
     />
   );
 }

@@ -49,7 +49,7 @@ export function saveDraft(name: string, { asCopy = false } = {}): AppThunk<Promi
         ? { ...source, loop, updatedAt: now() }
         : newProject(name, loop, saved);
 
-    dispatch(draftUpdated({ sourceId: project.id, isEdited: true }));
+    dispatch(draftUpdated({ name: project.name, sourceId: project.id, isEdited: true }));
     if (!(await dispatch(projects.put(project)))) return false;
     const { draft } = getState();
     if (draft.loop === loop && draft.sourceId === project.id)

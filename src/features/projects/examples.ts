@@ -1,11 +1,9 @@
-import { type Hit, type Loop, type Track, trackOf } from '@/features/loop/model';
+import { type Hit, type Loop, STROKES, type Track, trackOf } from '@/features/loop/model';
 import { TICKS_PER_STEP } from '@/lib/rhythm/time';
-import { VELOCITY } from '@/lib/rhythm/velocity';
-
-const STROKES: Record<string, Omit<Hit, 'tick'>> = {
-  D: { zone: 'don', velocity: VELOCITY.full },
-  d: { zone: 'don', velocity: VELOCITY.soft },
-  K: { zone: 'ka', velocity: VELOCITY.full },
+const LETTERS: Record<string, Omit<Hit, 'tick'>> = {
+  D: STROKES.don,
+  d: STROKES.soft,
+  K: STROKES.ka,
 };
 
 /** A part written in sixteenths: D is Don, d a soft Don, K is Ka and a dot a rest. */
@@ -13,7 +11,7 @@ function part(notation: string): Track {
   const steps = [...notation.replace(/[ |]/g, '')];
   return trackOf(
     steps.flatMap((step, index) =>
-      step === '.' ? [] : { tick: index * TICKS_PER_STEP.sixteenths, ...STROKES[step] },
+      step === '.' ? [] : { tick: index * TICKS_PER_STEP.sixteenths, ...LETTERS[step] },
     ),
   );
 }

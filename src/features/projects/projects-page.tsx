@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/chip';
 import { EmptyList } from '@/components/ui/empty-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Group, GroupTitle } from '@/components/ui/group';
+import { Label } from '@/components/ui/label';
 import { List } from '@/components/ui/list';
 import { Page } from '@/components/ui/page';
 import { useSheet } from '@/components/ui/use-sheet';
@@ -26,6 +27,7 @@ export function ProjectsPage(): ReactNode {
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => state.projects.items);
   const isDraftEdited = useAppSelector((state) => state.draft.isEdited);
+  const hasUnstoredWork = useAppSelector((state) => state.hasUnstoredWork);
   const isOverEditor = useAppSelector((state) => state.playback.mode === 'loop');
   const [chosen, setChosen] = useState<Project | 'new'>('new');
   const [menu, openMenu] = useSheet();
@@ -55,6 +57,11 @@ export function ProjectsPage(): ReactNode {
       title={t('projects.title')}
       action={<Chip icon="add" label={t('projects.new')} isTinted onPress={() => open('new')} />}
     >
+      {hasUnstoredWork && (
+        <Label size="small" tone="don" marginHorizontal="$sm">
+          {t('projects.unstored')}
+        </Label>
+      )}
       <List
         data={saved}
         ListHeaderComponent={

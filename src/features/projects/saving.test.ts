@@ -87,11 +87,19 @@ describe('when the write fails', () => {
     return app;
   }
 
-  test('an error shows, and the Draft still counts as unsaved', async () => {
+  test('the editor goes on saying so after the toast has gone', async () => {
     await failToSave();
-
     expect(screen.getByText(/Couldn't save/)).toBeOnTheScreen();
-    expect(screen.getByText('Edited · draft kept')).toBeOnTheScreen();
+
+    await wait(10_000);
+
+    expect(screen.getByText("Couldn't be kept")).toBeOnTheScreen();
+  });
+
+  test('the Draft still counts as unsaved', async () => {
+    const app = await failToSave();
+
+    expect(app.state().draft.isEdited).toBe(true);
   });
 
   test('saving again stores it once, under the same name', async () => {

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { zoneAt } from '@/features/drum/zones';
 import { MODES } from '@/features/playback/slice';
 
 import { layOutStage } from './layout';
@@ -75,6 +76,17 @@ describe.each(WINDOWS)('at %i × %i', (width, height, insets) => {
 
   test('the drum keeps 180 pt, or 120 with a video', () => {
     expect(all.filter(({ mode, drum }) => drum.width < (mode === 'video' ? 120 : 180))).toEqual([]);
+  });
+
+  test("hiding the controls leaves the drum's old centre on its head", () => {
+    const centreOf = ({ drum }) => [drum.left + drum.width / 2, drum.top + drum.height / 2];
+
+    const zones = layoutsOf(window, { areControlsHidden: true }).map((hidden, index) => {
+      const [[x, y], [oldX, oldY]] = [hidden, shown[index]].map(centreOf);
+      return zoneAt(oldX - x, oldY - y, hidden.drum.width / 2);
+    });
+
+    expect(new Set(zones)).toEqual(new Set(['don']));
   });
 
   test('the player keeps 200 × 200', () => {

@@ -1,6 +1,5 @@
 import {
   CAPSULE_BAR_HEIGHT,
-  NARROW_CARD,
   ROOMY_CARD,
   SPACE,
   TOUCH_TARGET,
@@ -8,7 +7,15 @@ import {
 } from '@/constants/metrics';
 import type { Mode } from '@/features/playback/slice';
 import { type Frame, frameOf, type Window } from '@/lib/layout/frame';
-import { centred, cutBottom, cutTop, inset, largestSquare, type Rect } from '@/lib/layout/rect';
+import {
+  centred,
+  cutBottom,
+  cutTop,
+  inset,
+  largestSquare,
+  movedTowards,
+  type Rect,
+} from '@/lib/layout/rect';
 import { clamp } from '@/lib/numbers';
 
 const SMALLEST_DRUM = 180;
@@ -19,8 +26,8 @@ const LEAST_DRUM_SHARE = 0.36;
 const SMALLEST_PLAYER = 200;
 /** The paste field, one link and the speed and repeat row. */
 const SMALLEST_VIDEO_CARD = 168;
-/** Two round buttons, which is all that the header holds while the controls are hidden. */
-const CORNER_WIDTH = 2 * TOUCH_TARGET + SPACE.sm;
+/** What the header holds while the controls are hidden: a take's progress and two buttons. */
+const CORNER_WIDTH = 200;
 
 /** The height at which each card shows everything, and the width below which one of its rows wraps. */
 const CARDS: Record<Mode, { height: number; wrapsBelow: number }> = {
@@ -28,7 +35,7 @@ const CARDS: Record<Mode, { height: number; wrapsBelow: number }> = {
   jiuchi: { height: 236, wrapsBelow: 340 },
   backing: { height: 316, wrapsBelow: 0 },
   video: { height: 232, wrapsBelow: 0 },
-  loop: { height: 416, wrapsBelow: NARROW_CARD },
+  loop: { height: 416, wrapsBelow: 330 },
 };
 /** On a tablet, a card this much taller has longer lists and roomier lanes. */
 const ROOMY_SCALE = 1.2;
@@ -114,18 +121,17 @@ function twoColumns(input: StageInput, [left, right]: [Rect, Rect], gap: number)
   };
 }
 
-/** As large as the window allows, short of touching the buttons in the header's corners. */
-function drumAlone({ safe, content }: Frame): StageLayout {
+/** As large as it can be while clear of the header's buttons, and still under the player's hands. */
+function drumAlone({ safe, content }: Frame, drumBefore: Rect): StageLayout {
   const [header] = cutTop(content, TOUCH_TARGET);
   const room = centred(safe, safe.width - SPACE.sm, safe.height - SPACE.sm);
-  const toCorner = Math.hypot(
-    Math.max(0, header.width / 2 - CORNER_WIDTH),
-    room.top + room.height / 2 - (header.top + header.height),
-  );
-  return { header, drum: largestSquare(room, 2 * toCorner) };
+  const below = inset(room, { top: header.top + header.height - room.top });
+  const beside = { ...room, width: header.left + header.width - CORNER_WIDTH - room.left };
+  const roomier = largestSquare(below).width >= largestSquare(beside).width ? below : beside;
+  return { header, drum: movedTowards(drumBefore, largestSquare(roomier), roomier) };
 }
 
-function drumAndPlayer({ content, columns, gap }: Frame): StageLayout {
+function drumAndPlayer({ content, columns, gap }: Frame, drumBefore: Rect): StageLayout {
   const [header, body] = cutTop(columns?.[1] ?? content, TOUCH_TARGET, gap);
   const column = centred(body, WIDEST_CARD);
   if (columns) {
@@ -133,7 +139,8 @@ function drumAndPlayer({ content, columns, gap }: Frame): StageLayout {
     return { header, player, drum: largestSquare(columns[0]) };
   }
   const [player] = cutTop(column, playerHeight(column.width, column.height / 3));
-  return { header, player, drum: largestSquare(inset(body, { top: player.height + gap })) };
+  const room = inset(body, { top: player.height + gap });
+  return { header, player, drum: movedTowards(drumBefore, largestSquare(room), room) };
 }
 
 /** Lifts the card until its top, where the paste field is, stands clear of the keyboard. */
@@ -144,13 +151,13 @@ function aboveKeyboard(card: Rect, input: StageInput, { content }: Frame): Rect 
 
 export function layOutStage(input: StageInput): StageLayout {
   const frame = frameOf(input);
-  if (input.areControlsHidden) {
-    const hasPlayer = input.mode === 'video' && input.videoTurn === 'player';
-    return hasPlayer ? drumAndPlayer(frame) : drumAlone(frame);
-  }
   const layout = frame.columns
     ? twoColumns(input, frame.columns, frame.gap)
     : oneColumn(input, frame);
+  if (input.areControlsHidden) {
+    const hasPlayer = input.mode === 'video' && input.videoTurn === 'player';
+    return hasPlayer ? drumAndPlayer(frame, layout.drum) : drumAlone(frame, layout.drum);
+  }
   const isTyping = input.mode === 'video' && input.keyboardHeight > 0;
   return isTyping && layout.card
     ? { ...layout, card: aboveKeyboard(layout.card, input, frame) }

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSizeContext, NO_CARD } from '@/components/ui/card-size';
+import { TouchShield } from '@/components/ui/touch-shield';
 import { TimingMeter } from '@/features/coach/timing-meter';
 import { Drum } from '@/features/drum/drum';
 import { DrumVolume } from '@/features/drum/drum-volume';
@@ -11,6 +12,7 @@ import { CountIn } from '@/features/loop/count-in';
 import { selectVideoTurn } from '@/features/video/links';
 import { VideoPane } from '@/features/video/video-pane';
 import { useColours } from '@/hooks/use-colours';
+import { useJustChanged } from '@/hooks/use-just-changed';
 import { useKeyboardHeight } from '@/hooks/use-keyboard-height';
 import { useSize } from '@/hooks/use-size';
 import { useAppSelector } from '@/store/hooks';
@@ -30,6 +32,7 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const mode = useAppSelector((state) => state.playback.mode);
   const areControlsHidden = useAppSelector((state) => state.stage.areControlsHidden);
+  const haveControlsJustReturned = useJustChanged(areControlsHidden) && !areControlsHidden;
   const videoTurn = useAppSelector(selectVideoTurn);
   const keyboardHeight = useKeyboardHeight();
   const layout = layOutStage({
@@ -71,6 +74,7 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
         <ModeTabs />
       </StageSlot>
       <CountIn place={layout.card ?? layout.drum} />
+      {haveControlsJustReturned && <TouchShield />}
     </LinearGradient>
   );
 }

@@ -8,13 +8,14 @@ import { Touchable } from '@/components/ui/touchable';
 import type { DrumType } from '@/constants/drums';
 import { TOUCH_TARGET } from '@/constants/metrics';
 import { HitMark } from '@/features/drum/hit-mark';
+import { STROKES } from '@/features/loop/model';
 import { StepLight } from '@/features/playback/step-light';
 import { useHeardBeats } from '@/features/playback/use-heard-beats';
 import { clamp, range } from '@/lib/numbers';
 import { BEATS_PER_BAR } from '@/lib/rhythm/time';
 import { useAppSelector } from '@/store/hooks';
 
-import { cellsOf, type Part, stepsPerBar, STROKE_OF } from './cells';
+import { cellsOf, type Part, stepsPerBar } from './cells';
 import { kuchiShoga } from './kuchi-shoga';
 
 const MARK_SIZE = 28;
@@ -58,7 +59,7 @@ export function BarGrid({ part, drum, bar, onPress }: BarGridProps): ReactNode {
           backgroundColor="$well"
         >
           <StepLight step={step} {...light} />
-          {cell !== 'rest' && <HitMark {...STROKE_OF[cell]} size={MARK_SIZE} />}
+          {cell !== 'rest' && <HitMark {...STROKES[cell]} size={MARK_SIZE} />}
         </View>
         <Label size="small" tone="quiet" textAlign="center" marginBottom="$xs">
           {said ?? ' '}

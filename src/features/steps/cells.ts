@@ -1,17 +1,11 @@
-import { type Hit, mergeHits, visibleHits } from '@/features/loop/model';
+import { type Hit, mergeHits, STROKES, visibleHits } from '@/features/loop/model';
 import { wrap } from '@/lib/numbers';
 import { type Grid, TICKS_PER_BAR, TICKS_PER_STEP } from '@/lib/rhythm/time';
-import { isSoft, VELOCITY } from '@/lib/rhythm/velocity';
+import { isSoft } from '@/lib/rhythm/velocity';
 
 /** Where two hits share a step, the cell shows the earlier of these. */
 export const CELLS = ['don', 'soft', 'ka', 'rest'] as const;
 export type Cell = (typeof CELLS)[number];
-
-export const STROKE_OF: Record<Exclude<Cell, 'rest'>, Omit<Hit, 'tick'>> = {
-  don: { zone: 'don', velocity: VELOCITY.full },
-  soft: { zone: 'don', velocity: VELOCITY.soft },
-  ka: { zone: 'ka', velocity: VELOCITY.full },
-};
 
 /** One lane's hits, seen on a grid. */
 export type Part = { hits: Hit[]; bars: number; grid: Grid };
@@ -50,7 +44,7 @@ export function cellsOf(part: Part): Cell[] {
 export function setCell(part: Part, step: number, cell: Cell): Hit[] {
   const others = without(part, (hit) => stepOf(hit, part) === step);
   if (cell === 'rest') return others;
-  return mergeHits(others, [{ tick: step * TICKS_PER_STEP[part.grid], ...STROKE_OF[cell] }]);
+  return mergeHits(others, [{ tick: step * TICKS_PER_STEP[part.grid], ...STROKES[cell] }]);
 }
 
 export function copyBar(part: Part, fromBar: number, toBars: number[]): Hit[] {

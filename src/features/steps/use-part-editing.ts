@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import type { DrumType } from '@/constants/drums';
 import { selectLoop, trackEdited } from '@/features/loop/draft-slice';
-import type { Hit } from '@/features/loop/model';
+import { type Hit, STROKES } from '@/features/loop/model';
 import type { Grid } from '@/lib/rhythm/time';
 import { useServices } from '@/services/context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { type Cell, copyBar, type Part, setCell, STROKE_OF } from './cells';
+import { type Cell, copyBar, type Part, setCell } from './cells';
 
 type PartEditing = {
   part: Part;
@@ -33,7 +33,7 @@ export function usePartEditing(drum: DrumType, grid: Grid): PartEditing {
   return {
     part,
     write(step, cell) {
-      if (cell !== 'rest') drumKit.audition(STROKE_OF[cell].zone, STROKE_OF[cell].velocity);
+      if (cell !== 'rest') drumKit.audition(STROKES[cell].zone, STROKES[cell].velocity);
       replaceHits(setCell(part, step, cell));
     },
     copy: (fromBar, toBars) => replaceHits(copyBar(part, fromBar, toBars)),

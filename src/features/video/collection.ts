@@ -2,11 +2,13 @@ import type { TFunction } from 'i18next';
 
 import { isPractice, type Practice } from '@/features/play-along/practice';
 import { hasFields, isDateTime, isNullOr, isText, isWholeNumber } from '@/lib/guards';
-import { isVideoId, type VideoAddress } from '@/lib/video/video-link';
+import { isVideoId } from '@/lib/video/video-link';
 import { createCollection } from '@/store/collection';
 
-export type VideoLink = VideoAddress & {
+export type VideoLink = {
   id: string;
+  videoId: string;
+  startSeconds: number;
   /** Titles are never fetched, so this stays null. */
   title: string | null;
   /** The user's own name for it. */

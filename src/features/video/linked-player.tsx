@@ -1,17 +1,22 @@
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { NORMAL_SPEED } from '@/features/play-along/practice';
+import { NORMAL_SPEED, repeatStart } from '@/features/play-along/practice';
 import { useServices } from '@/services/context';
 import type { VideoControls, VideoEvent } from '@/services/video';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 
 import type { VideoLink } from './collection';
 import { followPlayer } from './player-events';
-import { playerReported } from './slice';
+import { playerReported, selectVideoPosition } from './slice';
 import { useIsUncovered } from './use-is-uncovered';
 
 /** The player's page always loads, being inline, so only silence shows that the player has not. */
 const READY_TIMEOUT_MS = 20_000;
+
+function startOf({ practice, startSeconds }: VideoLink, lastPositionMs: number): number {
+  const startMs = lastPositionMs > 0 ? lastPositionMs : repeatStart(practice);
+  return startMs === null ? startSeconds : Math.floor(startMs / 1000);
+}
 
 type LinkedPlayerProps = { link: VideoLink; isOnScreen: boolean };
 
@@ -26,7 +31,9 @@ export function LinkedPlayer({ link, isOnScreen }: LinkedPlayerProps): ReactNode
   const isSource = useAppSelector((state) => state.playback.source === 'video');
   const isAskedToPlay = useAppSelector((state) => isSource && state.playback.isPreparing);
   const isPlaying = useAppSelector((state) => isSource && state.playback.state === 'playing');
-  const { videoId, startSeconds, practice } = link;
+  const { videoId, practice } = link;
+  const store = useAppStore();
+  const [startSeconds] = useState(() => startOf(link, selectVideoPosition(store.getState())));
 
   function handle(event: VideoEvent): void {
     // iOS reports a crash as the player unmounts.

@@ -72,6 +72,15 @@ test('after a restart the links are listed, and nothing loads until one is chose
   expect(video.state).toBe('absent');
 });
 
+test('adding a saved video with another start time replaces the old one', async () => {
+  const { video } = await openApp('/video');
+  await addLink('youtu.be/aaaaaaaaaaa?t=42');
+
+  await addLink('youtu.be/aaaaaaaaaaa?t=0');
+
+  expect(video.positionMs).toBe(0);
+});
+
 test('the player and Add recover when the network returns', async () => {
   const { network, video } = await openApp('/video');
   await addLink();

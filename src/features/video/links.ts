@@ -7,7 +7,7 @@ import type { VideoAddress } from '@/lib/video/video-link';
 import type { AppThunk, RootState } from '@/store';
 
 import { type VideoLink, videos } from './collection';
-import { videoChosen } from './slice';
+import { playerReported, videoChosen } from './slice';
 
 export function selectChosenLink({ video, videos: { items } }: RootState): VideoLink | undefined {
   return items.find(({ id }) => id === video.chosenId);
@@ -20,8 +20,9 @@ export function selectVideoTurn(state: RootState): 'player' | 'links' {
 
 function newLink(address: VideoAddress, others: VideoLink[]): VideoLink {
   return {
-    ...address,
     id: nanoid(),
+    videoId: address.videoId,
+    startSeconds: address.startSeconds ?? 0,
     title: null,
     label: null,
     number: 1 + Math.max(0, ...others.map(({ number }) => number)),
@@ -37,10 +38,12 @@ export function addVideo(address: VideoAddress): AppThunk<Promise<void>> {
     const { items } = getState().videos;
     const saved = items.find(({ videoId }) => videoId === address.videoId);
     const link = saved
-      ? { ...saved, startSeconds: address.startSeconds || saved.startSeconds }
+      ? { ...saved, startSeconds: address.startSeconds ?? saved.startSeconds }
       : newLink(address, items);
     dispatch(stopSource('video'));
     dispatch(videoChosen(link.id));
+    if (address.startSeconds !== null)
+      dispatch(playerReported({ positionMs: address.startSeconds * 1000 }));
     await dispatch(videos.put(link));
   };
 }

@@ -1,4 +1,4 @@
-import { repeatTarget } from '@/features/play-along/practice';
+import { repeatStart, repeatTarget } from '@/features/play-along/practice';
 import { claimPlayback, stopSource } from '@/features/playback/controller';
 import { stateReached } from '@/features/playback/slice';
 import type { VideoControls, VideoEvent } from '@/services/video';
@@ -35,7 +35,7 @@ export function followPlayer(
       }
       case 'ended': {
         // A seek starts an ended video playing again.
-        const targetMs = source === 'video' ? repeatTarget(link.practice, Infinity) : null;
+        const targetMs = source === 'video' ? repeatStart(link.practice) : null;
         if (targetMs === null) dispatch(stopSource('video'));
         else controls.seek(targetMs);
         break;

@@ -74,6 +74,18 @@ test('turning the screen does not reload it', async () => {
   expect(video.positionMs).toBeGreaterThanOrEqual(5000);
 });
 
+test('a paused video keeps its place through a gap in the network', async () => {
+  const { network, video } = await openPlaying();
+  await wait(5500);
+  video.pause();
+  await wait(100);
+
+  act(network.goOffline);
+  act(network.goOnline);
+
+  expect(video.positionMs).toBe(5000);
+});
+
 test('leaving the mode stops it', async () => {
   const { video } = await openPlaying();
 

@@ -7,6 +7,7 @@ import type { VideoFailure } from '@/services/video';
 type PlayerFacts = {
   /** The rates that it offers, or null until it is ready. */
   rates: number[] | null;
+  /** A player that has to load again, after a gap in the network say, carries on from here. */
   positionMs: number;
   failure: VideoFailure | null;
 };
@@ -32,6 +33,7 @@ export const videoSlice = createSlice({
   initialState,
   reducers: {
     videoChosen(video, { payload }: PayloadAction<string>) {
+      if (video.chosenId !== payload) video.player.positionMs = 0;
       video.chosenId = payload;
       video.isBrowsing = false;
       video.player.failure = null;

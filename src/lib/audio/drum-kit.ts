@@ -19,6 +19,7 @@ export function createDrumKit(device: Pick<Device, 'audio' | 'clock' | 'sounds'>
     ka: createPlayerPool(device, KA_PLAYERS, fail),
   };
   let wantedDrum: DrumType | null = null;
+  let isConfigured = false;
   let hasFailed = false;
 
   function releasePools(): void {
@@ -36,7 +37,8 @@ export function createDrumKit(device: Pick<Device, 'audio' | 'clock' | 'sounds'>
     wantedDrum = drum;
     hasFailed = false;
     try {
-      await audio.configure();
+      if (!isConfigured) await audio.configure();
+      isConfigured = true;
       const uris = await Promise.all(ZONES.map((zone) => sounds.uri(`${drum}-${zone}`)));
       if (wantedDrum === drum) ZONES.forEach((zone, index) => pools[zone].load(uris[index]));
     } catch {

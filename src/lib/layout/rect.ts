@@ -1,3 +1,5 @@
+import { clamp } from '../numbers';
+
 export type Rect = { left: number; top: number; width: number; height: number };
 
 export type Edges = { left: number; top: number; right: number; bottom: number };
@@ -32,4 +34,22 @@ export function centred(rect: Rect, maxWidth: number, maxHeight = Infinity): Rec
 export function largestSquare(rect: Rect, maxSide = Infinity): Rect {
   const side = Math.floor(Math.min(rect.width, rect.height, maxSide));
   return centred(rect, side, side);
+}
+
+/** The rectangle, with its centre as near the target's as its room allows. */
+export function movedTowards(target: Rect, { width, height }: Rect, room: Rect): Rect {
+  return {
+    left: clamp(
+      target.left + (target.width - width) / 2,
+      room.left,
+      room.left + room.width - width,
+    ),
+    top: clamp(
+      target.top + (target.height - height) / 2,
+      room.top,
+      room.top + room.height - height,
+    ),
+    width,
+    height,
+  };
 }

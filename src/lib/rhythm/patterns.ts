@@ -3,7 +3,7 @@ import type { Score, Stroke } from '@/services/engine';
 
 import { range } from '../numbers';
 import definitions from './jiuchi-patterns.json';
-import { TICKS_PER_BAR, ticksToFrames } from './time';
+import { BEATS_PER_BAR, TICKS_PER_BAR, ticksToFrames } from './time';
 import { VELOCITY } from './velocity';
 
 export const PATTERNS = ['straight', 'swing', 'horse', 'matsuri', 'click'] as const;
@@ -33,4 +33,13 @@ export function patternScore(pattern: Pattern, tempo: number): Score {
     lanes: [{ strokes: patternStrokes(pattern, { tempo }), muted: false }],
     loops: true,
   };
+}
+
+type SpokenStep = { said: 'ten' | 'te' | 'ke'; hand: 'R' | 'L'; accent: boolean };
+
+/** How one beat of a jiuchi is said and played. */
+export function spokenSteps(pattern: Exclude<Pattern, 'click'>, beat: number): SpokenStep[] {
+  const { steps, stepsPerBar } = definitions[pattern];
+  const beatOf = (index: number): number => Math.floor((index * BEATS_PER_BAR) / stepsPerBar);
+  return steps.filter(({ index }) => beatOf(index) === beat) as SpokenStep[];
 }

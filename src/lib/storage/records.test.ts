@@ -11,7 +11,8 @@ function recordsOn(entries) {
   const storage = createFakeStorage(entries);
   const records = createRecords(storage);
   const problems = [];
-  records.onProblem((problem) => problems.push(problem));
+  records.onUnreadable(() => problems.push('unreadable'));
+  records.onWritesTried(({ haveFailed }) => haveFailed && problems.push('writeFailed'));
   return { storage, records, problems };
 }
 

@@ -8,9 +8,10 @@ import { decodeRecord, encodeRecord } from './record-format';
 
 const SET_ASIDE_PREFIX = 'set-aside/';
 
-type StorageProblem = 'unreadable' | 'writeFailed';
+/** How far the reading of a list has got. */
+export type Reading = 'pending' | 'done' | 'failed';
 
-/** Versioned records. Nothing here rejects: a problem goes to the `onProblem` listeners. */
+/** Versioned records. Nothing here rejects: a problem goes to the listeners. */
 export type Records = {
   /** Null if the record is missing or unreadable. An unreadable one is set aside, never lost. */
   read<Data>(key: string, isValid: Guard<Data>): Promise<Data | null>;
@@ -21,11 +22,13 @@ export type Records = {
   remove(key: string): Promise<boolean>;
   /** Tries the failed changes again. */
   flush(): Promise<void>;
-  onProblem: Subscribe<StorageProblem>;
+  onUnreadable: Subscribe;
+  onWritesTried: Subscribe<{ haveFailed: boolean }>;
 };
 
 export function createRecords(storage: KeyValueStorage): Records {
-  const problems = createEmitter<StorageProblem>();
+  const unreadables = createEmitter();
+  const writes = createEmitter<{ haveFailed: boolean }>();
   const enqueue = createQueue();
   /** Changes that are not stored yet. Null stands for a removal. */
   const unsaved = new Map<string, string | null>();
@@ -49,7 +52,7 @@ export function createRecords(storage: KeyValueStorage): Records {
       return text === null ? null : decodeRecord(text, isValid);
     } catch {
       toSetAside.add(key);
-      problems.emit('unreadable');
+      unreadables.emit();
       // Where the storage itself failed, the record may be sound: it stays until a write needs its key.
       if (text !== null) await enqueue(() => setAside(key)).catch(() => undefined);
       return null;
@@ -57,15 +60,17 @@ export function createRecords(storage: KeyValueStorage): Records {
   }
 
   async function storeUnsaved(): Promise<void> {
+    let haveFailed = false;
     for (const [key, text] of [...unsaved]) {
       try {
         await setAside(key);
         await (text === null ? storage.remove(key) : storage.set(key, text));
         if (unsaved.get(key) === text) unsaved.delete(key);
       } catch {
-        problems.emit('writeFailed');
+        haveFailed = true;
       }
     }
+    writes.emit({ haveFailed });
   }
 
   async function change(key: string, text: string | null): Promise<boolean> {
@@ -79,7 +84,7 @@ export function createRecords(storage: KeyValueStorage): Records {
     async readAll(prefix, isValid) {
       const keys = await storage.keys().catch(() => null);
       if (keys === null) {
-        problems.emit('unreadable');
+        unreadables.emit();
         return null;
       }
       const reads = keys.filter((key) => key.startsWith(prefix)).map((key) => read(key, isValid));
@@ -88,6 +93,7 @@ export function createRecords(storage: KeyValueStorage): Records {
     write: (key, data) => change(key, encodeRecord(data)),
     remove: (key) => change(key, null),
     flush: () => enqueue(storeUnsaved),
-    onProblem: problems.subscribe,
+    onUnreadable: unreadables.subscribe,
+    onWritesTried: writes.subscribe,
   };
 }

@@ -22,6 +22,9 @@ const SURROUNDINGS = [
   'Tokyo Ondo 2026/8/15 - YouTube\nLINK',
   '東京音頭はこちらLINKです。',
   '「LINK」',
+  '盆踊り 8/15：LINK',
+  'LINK！1:30から',
+  'LINK,https://youtu.be/bbbbbbbbbbb',
   'Practise this (LINK).',
   'Ondo:LINK, please!',
   '<iframe src="LINK"></iframe>',
@@ -33,7 +36,7 @@ const fullWidth = (text) =>
   text.replace(/[!-~]/g, (char) => String.fromCharCode(char.charCodeAt(0) + 0xfee0));
 
 test.each(FORMS)('%s is a video link', (form) => {
-  expect(findVideoLink(form.replace('ID', ID))).toEqual({ videoId: ID, startSeconds: 0 });
+  expect(findVideoLink(form.replace('ID', ID))).toEqual({ videoId: ID, startSeconds: null });
 });
 
 test('any id is found in any form, among any text, at either width', () => {
@@ -59,9 +62,11 @@ test.each([
   ['#t=1m', 60],
   ['&t=15', 15],
   ['?start=30', 30],
-  ['?t=soon', 0],
-  ['?t=-5', 0],
-])('%s starts at %i s', (ending, startSeconds) => {
+  ['?t=30～1:00', 30],
+  ['?t=0', 0],
+  ['?t=soon', null],
+  ['?t=-5', null],
+])('%s has the start time %s', (ending, startSeconds) => {
   expect(findVideoLink(`youtu.be/${ID}${ending}`)).toEqual({ videoId: ID, startSeconds });
 });
 
@@ -93,7 +98,7 @@ test('whatever follows a link, only a clean id and a whole number come out', () 
   fc.assert(
     fc.property(fc.constantFrom('', '?t=', '/'), fc.string(), (joint, junk) => {
       const address = findVideoLink(`youtu.be/${ID}${joint}${junk}`);
-      expect(address ? `${address.videoId} ${address.startSeconds}` : 'none').toMatch(
+      expect(address ? `${address.videoId} ${address.startSeconds ?? 0}` : 'none').toMatch(
         /^([\w-]{11} \d+|none)$/,
       );
     }),

@@ -1,16 +1,16 @@
-export type VideoAddress = { videoId: string; startSeconds: number };
+export type VideoAddress = { videoId: string; startSeconds: number | null };
 
 /** Far more than any link with its title and description. */
 const LONGEST_PASTE = 10_000;
 
 /**
- * A run of the characters that a link is written in. Brackets and quotes are left to the prose.
+ * A run of the characters that a link is written in. Other punctuation is left to the prose.
  * Accented, Greek and Cyrillic letters count, so that a look-alike host stays in one piece.
  */
-const WORD = /[\w\-.~:/?#@!$&*+,;=%\\\u00c0-\u024f\u0370-\u04ff]+/g;
-/** What a word may have before its link, as in "Ondohttps://…" or "Ondo:youtu.be/…". */
-const LEAD_IN = /^[^/]*?https?:\/\/|^[^/]*[:,;!*](?!\/)/i;
-const CLOSING_PUNCTUATION = /[.,:;!?~*]+$/;
+const WORD = /[\w\-.:/?#@$&+;=%\\\u00c0-\u024f\u0370-\u04ff]+/g;
+/** What a word may have before its link, as in "8/15:https://…", unless it is another address. */
+const LEAD_IN = /^(?![^/:]*\.[a-z]+\/)(?:.*?https?:\/\/|.*?[:;](?!\/))/i;
+const CLOSING_PUNCTUATION = /[.:;?]{1,10}$/;
 const LINK = /^(?:(?:www|m|music)\.)?(youtu\.be|youtube(?:-nocookie)?\.com)\/([^?&#]*)(.*)$/i;
 
 /** These stand where an id would, and are as long as one. */
@@ -20,10 +20,11 @@ export function isVideoId(value: unknown): value is string {
   return typeof value === 'string' && /^[\w-]{11}$/.test(value) && !NOT_IDS.includes(value);
 }
 
-/** Reads "90", "90s" or "1h2m3s". Anything else is the start of the video. */
-function secondsOf(time: string): number {
+/** Reads "90", "90s" or "1h2m3s". */
+function secondsOf(time: string): number | null {
   const match = /^(?:(\d{1,6})h)?(?:(\d{1,6})m)?(?:(\d{1,6})(?:\.\d+)?s?)?$/i.exec(time);
-  const [, hours = 0, minutes = 0, seconds = 0] = match ?? [];
+  if (!match?.[0]) return null;
+  const [, hours = 0, minutes = 0, seconds = 0] = match;
   return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
 }
 

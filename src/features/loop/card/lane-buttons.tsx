@@ -6,20 +6,21 @@ import { IconButton } from '@/components/ui/icon-button';
 import type { DrumType } from '@/constants/drums';
 import { stopPlayback } from '@/features/playback/controller';
 import { selectIsTaking } from '@/features/playback/slice';
+import { useJustChanged } from '@/hooks/use-just-changed';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { trackEdited, trackUndone } from '../draft-slice';
-import { recordTake } from '../recording';
 
-type LaneButtonsProps = { drum: DrumType; isRecording: boolean };
+type LaneButtonsProps = { drum: DrumType; isRecording: boolean; onRecord: () => void };
 
-export function LaneButtons({ drum, isRecording }: LaneButtonsProps): ReactNode {
+export function LaneButtons({ drum, isRecording, onRecord }: LaneButtonsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isMuted = useAppSelector((state) => state.draft.loop.tracks[drum].muted);
   const canUndo = useAppSelector((state) => state.draft.loop.tracks[drum].previousHits !== null);
   const isTaking = useAppSelector(selectIsTaking);
-  // Record turns into Stop only after the count-in, so that a double tap cannot undo itself.
+  // Record and Stop share a place, so neither follows the other at once: a double tap would undo itself.
+  const hasTakeJustEnded = useJustChanged(isTaking) && !isTaking;
   const canStop = useAppSelector((state) => isRecording && state.playback.state === 'recording');
   const named = { drum: t(`drums.${drum}`) };
   return (
@@ -44,8 +45,8 @@ export function LaneButtons({ drum, isRecording }: LaneButtonsProps): ReactNode 
         iconSize={28}
         tone="don"
         label={canStop ? t('lane.stop') : t('lane.record', named)}
-        disabled={isTaking && !canStop}
-        onPress={() => dispatch(canStop ? stopPlayback() : recordTake(drum))}
+        disabled={(isTaking || hasTakeJustEnded) && !canStop}
+        onPress={canStop ? () => dispatch(stopPlayback()) : onRecord}
       />
     </XStack>
   );

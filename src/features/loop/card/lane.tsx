@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { XStack, YStack } from 'tamagui';
 
@@ -12,13 +12,19 @@ import { settingsChanged } from '@/features/settings/slice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { trackEdited } from '../draft-slice';
+import { recordTake } from '../recording';
 import { LaneButtons } from './lane-buttons';
 import { LaneMenu } from './lane-menu';
 import { Timeline, type TimelineView } from '../timeline/timeline';
 
 const NAME_WIDTH = 82;
 
-export function Lane(view: TimelineView): ReactNode {
+export type LaneProps = TimelineView & {
+  /** Scrolls the card until this distance down its content is in view. */
+  reveal: (bottom: number) => void;
+};
+
+export function Lane({ reveal, ...view }: LaneProps): ReactNode {
   const { drum } = view;
   const { t } = useTranslation();
   const router = useRouter();
@@ -26,8 +32,14 @@ export function Lane(view: TimelineView): ReactNode {
   const volume = useAppSelector((state) => state.draft.loop.tracks[drum].volume);
   const isSelected = useAppSelector((state) => state.settings.currentDrum === drum);
   const isTaking = useAppSelector(selectIsTaking);
+  const bottom = useRef(0);
   const name = t(`drums.${drum}`);
   const select = (): void => void dispatch(settingsChanged({ currentDrum: drum }));
+
+  function record(): void {
+    dispatch(recordTake(drum));
+    reveal(bottom.current);
+  }
 
   function editSteps(): void {
     select();
@@ -36,6 +48,7 @@ export function Lane(view: TimelineView): ReactNode {
 
   return (
     <YStack
+      onLayout={({ nativeEvent: { layout } }) => (bottom.current = layout.y + layout.height)}
       flexGrow={1}
       marginHorizontal={-SPACE.sm}
       paddingLeft="$sm"
@@ -61,7 +74,7 @@ export function Lane(view: TimelineView): ReactNode {
           disabled={isTaking}
           onChange={(newVolume) => dispatch(trackEdited({ drum, volume: newVolume }))}
         />
-        <LaneButtons drum={drum} isRecording={isTaking && isSelected} />
+        <LaneButtons drum={drum} isRecording={isTaking && isSelected} onRecord={record} />
       </XStack>
       <XStack flexGrow={1} alignItems="center">
         <Timeline {...view} onPress={editSteps} />

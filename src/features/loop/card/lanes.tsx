@@ -6,15 +6,15 @@ import { ROOMY_CARD } from '@/constants/metrics';
 import { useHeardBeats } from '@/features/playback/use-heard-beats';
 import { useAppSelector } from '@/store/hooks';
 
-import { Lane } from './lane';
+import { Lane, type LaneProps } from './lane';
 import { useBarWindow } from '../timeline/use-bar-window';
 
 /** The three lanes, which scroll together and share one playhead. */
-export function Lanes(): ReactNode {
+export function Lanes({ reveal }: Pick<LaneProps, 'reveal'>): ReactNode {
   const tempo = useAppSelector((state) => state.draft.loop.tempo);
   const barWindow = useBarWindow(use(CardSizeContext).width >= ROOMY_CARD ? 4 : 2);
   const heardBeats = useHeardBeats(tempo);
   return DRUMS.map((drum) => (
-    <Lane key={drum} drum={drum} barWindow={barWindow} heardBeats={heardBeats} />
+    <Lane key={drum} drum={drum} barWindow={barWindow} heardBeats={heardBeats} reveal={reveal} />
   ));
 }

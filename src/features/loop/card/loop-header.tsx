@@ -14,11 +14,15 @@ import type { RootState } from '@/store';
 import { useAppSelector } from '@/store/hooks';
 
 import { playLoop } from '../playback';
-import { useHeardPage } from '../use-heard-page';
+import { useTakeProgress } from '../use-heard-page';
 import { nameOfDraft } from '../wording';
 import { QuantiseButton } from './quantise-button';
 
-function selectStatus({ draft }: RootState): 'edited' | 'fresh' | 'saved' {
+function selectStatus({
+  draft,
+  hasUnstoredWork,
+}: RootState): 'unstored' | 'edited' | 'fresh' | 'saved' {
+  if (hasUnstoredWork) return 'unstored';
   if (draft.isEdited) return 'edited';
   return draft.sourceId === null ? 'fresh' : 'saved';
 }
@@ -45,7 +49,7 @@ export function LoopHeader(): ReactNode {
         {isTaking ? (
           <TakeStatus />
         ) : (
-          <Label size="micro" tone="quiet">
+          <Label size="micro" tone={status === 'unstored' ? 'don' : 'quiet'}>
             {t(`loop.status.${status}`)}
           </Label>
         )}
@@ -62,11 +66,10 @@ export function LoopHeader(): ReactNode {
 
 function TakeStatus(): ReactNode {
   const { t } = useTranslation();
-  const bars = useAppSelector((state) => state.draft.loop.bars);
-  const bar = (useHeardPage(1) ?? 0) + 1;
+  const progress = useTakeProgress();
   return (
     <Label size="micro" tone="don" bold>
-      {t('take.progress', { bar, bars })}
+      {t('take.progress', progress)}
     </Label>
   );
 }
