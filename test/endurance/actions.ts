@@ -21,11 +21,14 @@ const FILES = [fixture('mp3-vbr.mp3'), fixture('m4a-dash.m4a'), fixture('vorbis.
 const pick = (options, number) => options[number % options.length];
 
 /** A control on a mode's card. It goes to that mode first, and is locked during a take. */
-const control = (mode, makeAction) => (app, number) => {
-  if (app.state().playback.mode !== mode) app.dispatch(enterMode(mode));
-  const action = selectIsTaking(app.state()) ? undefined : makeAction(app, number);
-  if (action) app.dispatch(action);
-};
+function control(mode, makeAction) {
+  const act = (app, number) => {
+    if (app.state().playback.mode !== mode) app.dispatch(enterMode(mode));
+    const action = selectIsTaking(app.state()) ? undefined : makeAction(app, number);
+    if (action) app.dispatch(action);
+  };
+  return Object.assign(act, { mode });
+}
 
 const onProject = (makeAction) =>
   control('loop', (app, number) => {

@@ -9,12 +9,22 @@ import { launchHeadless, pass, settled } from '../support/headless';
 import { don, loopOf, storedDraft } from '../support/stored';
 import { decodeWav } from '../support/wav';
 
-const anyStep = fc.tuple(
-  fc.constantFrom(...Object.keys(ACTIONS)),
-  fc.nat(100),
-  fc.constantFrom(0, 0, 20, 120, 400, 1200),
-);
-const anyUse = fc.array(anyStep, { maxLength: 60, size: 'max' });
+const actionsOf = (mode) =>
+  fc.constantFrom(...Object.keys(ACTIONS).filter((name) => ACTIONS[name].mode === mode));
+
+/** Several actions in one mode, so that they meet one another's unfinished work. */
+function anyVisitTo(mode) {
+  const action = fc.oneof({ arbitrary: actionsOf(mode), weight: 3 }, actionsOf(undefined));
+  const pauseMs = fc.constantFrom(0, 20, 120, 500, 1500);
+  return fc.array(fc.tuple(action, fc.nat(100), pauseMs), {
+    minLength: 4,
+    maxLength: 16,
+    size: 'max',
+  });
+}
+
+const anyVisit = fc.oneof(...['jiuchi', 'backing', 'loop'].map(anyVisitTo));
+const anyUse = fc.array(anyVisit, { minLength: 1, maxLength: 8 }).map((visits) => visits.flat());
 
 /** Checks `afterStep` and `atEnd` on random uses of the real store, controller and engine. */
 function overRandomUse({ afterStep = () => {}, atEnd = () => {} }, seed) {
@@ -35,7 +45,7 @@ function overRandomUse({ afterStep = () => {}, atEnd = () => {} }, seed) {
     }
     await atEnd(app);
   });
-  return fc.assert(property, { numRuns: 20, seed });
+  return fc.assert(property, { numRuns: 30, seed });
 }
 
 const soundingCount = ({ audio }) =>
