@@ -1,4 +1,5 @@
-// The browser preview. It shares what works in a browser with the phone, and stands in for the rest.
+// The browser preview. It shares what works in a browser with the phone, and
+// stands in for the rest.
 
 import { audio } from '@/device/audio';
 import { clock } from '@/device/clock';

@@ -24,7 +24,8 @@ export function AppStack(): ReactNode {
   const isScreenNew = useJustChanged(screen);
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    // Were it collapsable, each change of `aria-hidden` would move the stack to another native parent.
+    // Were it collapsable, each change of `aria-hidden` would move the stack to
+    // another native parent.
     <View collapsable={false} aria-hidden={isUnderSheet} style={{ flex: 1, backgroundColor: page }}>
       <StatusBar style="auto" />
       <Stack
@@ -36,7 +37,8 @@ export function AppStack(): ReactNode {
           contentStyle: { backgroundColor: page },
         }}
       >
-        <Stack.Screen name="(tabs)" />
+        {/* A link to a mode returns to the one drum screen, and does not stack a second. */}
+        <Stack.Screen name="(tabs)" dangerouslySingular />
         <Stack.Screen name="export" options={SHEET_ROUTE} />
         <Stack.Screen name="practice-track" options={SHEET_ROUTE} />
       </Stack>

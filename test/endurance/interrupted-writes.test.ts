@@ -66,8 +66,9 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, operation) => {
 
     for (const disk of disks) {
       const found = workIn(await launchAndRead(afterKill(disk)));
-      for (const part of Object.keys(found))
+      for (const part of Object.keys(found)) {
         expect([before[part], after[part]]).toContainEqual(found[part]);
+      }
     }
   });
 

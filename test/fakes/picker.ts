@@ -1,6 +1,9 @@
 import { sleep } from './latency';
 
-/** Set `choice` to what the user will pick: `{ name, bytes }`, and a `size` if it is to be misstated. */
+/**
+ * Set `choice` to what the user will pick: `{ name, bytes }`, and a `size` if it is to be
+ * misstated.
+ */
 export function createFakePicker() {
   let isOpen = false;
   let picks = 0;

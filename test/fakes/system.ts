@@ -4,12 +4,11 @@ export function createFakeSystem(languages) {
   const phases = createEmitter();
   const system = {
     isAwake: false,
-    isSplashShowing: true,
     onPhaseChange: phases.subscribe,
     languages: () => languages,
     keepAwake: (isOn) => void (system.isAwake = isOn),
-    hapticTick: jest.fn(),
-    hideSplash: () => void (system.isSplashShowing = false),
+    hapticTick() {},
+    hideSplash() {},
 
     leaveApp() {
       phases.emit('inactive');

@@ -18,8 +18,9 @@ export function createFakeVideo() {
   function tick() {
     if (video.state !== 'playing') return;
     video.positionMs += TICK_MS * video.rate;
-    if (video.positionMs < LENGTH_MS)
+    if (video.positionMs < LENGTH_MS) {
       return report({ type: 'progress', positionMs: video.positionMs });
+    }
     enter('ended');
   }
 

@@ -10,7 +10,10 @@ import { clamp } from '@/lib/numbers';
 import { FillBar } from './fill-bar';
 
 const KNOB = 20;
-/** A drag becomes the slider's once it has moved this far sideways, and not before: it may be a scroll. */
+/**
+ * A drag becomes the slider's once it has moved this far sideways, and not before: it may be a
+ * scroll.
+ */
 const DRAG_START = 4;
 
 export type SliderProps = {

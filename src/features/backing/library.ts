@@ -63,7 +63,8 @@ export function deleteSong(song: Song): AppThunk<Promise<void>> {
     const removal = dispatch(songs.remove(song.id));
     dispatch(chooseFirstIfNone());
     // The record goes first, so that being killed in between leaves no row without its file.
-    // The file goes even if that write fails: a full disk is the likely cause, and this is the cure.
+    // The file goes even if that write fails: a full disk is the likely cause,
+    // and this is the cure.
     await removal;
     documents.remove(song.localUri);
   };

@@ -37,8 +37,9 @@ function ownMedianMs(hits: TimedHit[]): number {
 /** Null if there were too few hits to say anything. */
 export function summarise(hits: TimedHit[], isCalibrated: boolean): TimingSummary | null {
   if (hits.length < FEWEST_HITS) return null;
-  if (!isCalibrated)
+  if (!isCalibrated) {
     return { percent: percentOnTime(hits, ownMedianMs(hits)), meanLatenessMs: null };
+  }
   const meanLatenessMs = Math.round(sum(hits.map((hit) => latenessOf(hit))) / hits.length);
   return { percent: percentOnTime(hits, 0), meanLatenessMs };
 }

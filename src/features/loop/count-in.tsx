@@ -20,7 +20,9 @@ import { lengthInBars } from './wording';
 /** Lighter at the top, where the drum is. */
 const SHADE = ['rgba(0, 0, 0, 0.25)', 'rgba(0, 0, 0, 0.75)'] as const;
 
-/** Lies over the whole screen during a count-in, with the number in `place`. Touches pass through. */
+/**
+ * Lies over the whole screen during a count-in, with the number in `place`. Touches pass through.
+ */
 export function CountIn({ place }: { place: Rect }): ReactNode {
   const isCountingIn = useAppSelector(
     ({ playback }) => playback.source === 'take' && playback.state !== 'recording',

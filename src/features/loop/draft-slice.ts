@@ -44,8 +44,9 @@ export const draftSlice = createSlice({
     },
     trackUndone(draft, { payload: drum }: PayloadAction<DrumType>) {
       const track = draft.loop.tracks[drum];
-      if (track.previousHits)
+      if (track.previousHits) {
         edit(draft, track, { hits: track.previousHits, previousHits: track.hits });
+      }
     },
     trackCleared(draft, { payload: drum }: PayloadAction<DrumType>) {
       const track = draft.loop.tracks[drum];

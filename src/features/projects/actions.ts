@@ -52,8 +52,9 @@ export function saveDraft(name: string, { asCopy = false } = {}): AppThunk<Promi
     dispatch(draftUpdated({ name: project.name, sourceId: project.id, isEdited: true }));
     if (!(await dispatch(projects.put(project)))) return false;
     const { draft } = getState();
-    if (draft.loop === loop && draft.sourceId === project.id)
+    if (draft.loop === loop && draft.sourceId === project.id) {
       dispatch(draftUpdated({ isEdited: false }));
+    }
     dispatch(noticeShown({ message: 'projectSaved', name: project.name }));
     return true;
   });

@@ -14,8 +14,9 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { duplicateProject, openInDraft, saveDraft } from './actions';
 
 function describe(t: TFunction, draft: Draft): string {
-  if (draft.sourceId === null)
+  if (draft.sourceId === null) {
     return t(draft.isEdited ? 'projects.draftUnsaved' : 'projects.draftEmpty');
+  }
   return t(draft.isEdited ? 'projects.draftEditedFrom' : 'projects.draftFrom', {
     name: nameOfDraft(t, draft),
   });

@@ -5,7 +5,10 @@ import { enterMode } from '@/features/playback/controller';
 import type { Mode } from '@/features/playback/slice';
 import { useAppDispatch } from '@/store/hooks';
 
-/** Puts the app in a mode for as long as it is mounted, and shows that mode's card where there is room. */
+/**
+ * Puts the app in a mode for as long as it is mounted, and shows that mode's card where there is
+ * room.
+ */
 export function ModeRoute({ mode, children }: { mode: Mode; children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
   useLayoutEffect(() => {

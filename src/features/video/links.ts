@@ -18,32 +18,29 @@ export function selectVideoTurn(state: RootState): 'player' | 'links' {
   return selectChosenLink(state) && !state.video.isBrowsing ? 'player' : 'links';
 }
 
-function newLink(address: VideoAddress, others: VideoLink[]): VideoLink {
+function newLink(videoId: string, others: VideoLink[]): Omit<VideoLink, 'addedAt'> {
   return {
     id: nanoid(),
-    videoId: address.videoId,
-    startSeconds: address.startSeconds ?? 0,
+    videoId,
+    startSeconds: 0,
     title: null,
     label: null,
     number: 1 + Math.max(0, ...others.map(({ number }) => number)),
-    addedAt: new Date().toISOString(),
     practice: UNPRACTISED,
   };
 }
 
-/** Saves a video and chooses it. One that is saved already takes only a new start time. */
-export function addVideo(address: VideoAddress): AppThunk<Promise<void>> {
+/** Saves a video and chooses it. One that is saved already moves to the top of the list. */
+export function addVideo({ videoId, startSeconds }: VideoAddress): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(videos.read());
     const { items } = getState().videos;
-    const saved = items.find(({ videoId }) => videoId === address.videoId);
-    const link = saved
-      ? { ...saved, startSeconds: address.startSeconds ?? saved.startSeconds }
-      : newLink(address, items);
+    const known = items.find((item) => item.videoId === videoId) ?? newLink(videoId, items);
+    const addedAt = new Date().toISOString();
+    const link = { ...known, addedAt, startSeconds: startSeconds ?? known.startSeconds };
     dispatch(stopSource('video'));
     dispatch(videoChosen(link.id));
-    if (address.startSeconds !== null)
-      dispatch(playerReported({ positionMs: address.startSeconds * 1000 }));
+    if (startSeconds !== null) dispatch(playerReported({ positionMs: startSeconds * 1000 }));
     await dispatch(videos.put(link));
   };
 }

@@ -18,7 +18,8 @@ export function createPositionTracker(fileMs: number): PositionTracker {
     report(positionMs, clockMs) {
       const impliedMs = clockMs - positionMs;
       if (originMs === null) {
-        // A player says that it is playing a little before its sound flows, so this one is not kept.
+        // A player says that it is playing a little before its sound flows, so
+        // this one is not kept.
         originMs = impliedMs;
         return;
       }

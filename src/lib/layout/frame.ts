@@ -17,7 +17,9 @@ export type Frame = {
   margins: Edges;
   /** The window less its margins. */
   content: Rect;
-  /** The content's halves in landscape. They meet at the window's middle, where a hinge would be. */
+  /**
+   * The content's halves in landscape. They meet at the window's middle, where a hinge would be.
+   */
   columns: [Rect, Rect] | null;
   gap: number;
 };

@@ -53,7 +53,8 @@ export function createRecords(storage: KeyValueStorage): Records {
     } catch {
       toSetAside.add(key);
       unreadables.emit();
-      // Where the storage itself failed, the record may be sound: it stays until a write needs its key.
+      // Where the storage itself failed, the record may be sound: it stays
+      // until a write needs its key.
       if (text !== null) await enqueue(() => setAside(key)).catch(() => undefined);
       return null;
     }

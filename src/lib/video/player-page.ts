@@ -2,7 +2,9 @@ import type { VideoControls } from '@/services/video';
 
 import { isVideoId } from './video-link';
 
-/** The provider refuses a page with no referrer, and asks that it be the app's id. Nothing loads it. */
+/**
+ * The provider refuses a page with no referrer, and asks that it be the app's id. Nothing loads it.
+ */
 const ORIGIN = 'https://app.uchikomi.taiko';
 export const PAGE_URL = `${ORIGIN}/`;
 

@@ -19,7 +19,8 @@ export function LaneButtons({ drum, isRecording, onRecord }: LaneButtonsProps): 
   const isMuted = useAppSelector((state) => state.draft.loop.tracks[drum].muted);
   const canUndo = useAppSelector((state) => state.draft.loop.tracks[drum].previousHits !== null);
   const isTaking = useAppSelector(selectIsTaking);
-  // Record and Stop share a place, so neither follows the other at once: a double tap would undo itself.
+  // Record and Stop share a place, so neither follows the other at once: a
+  // double tap would undo itself.
   const hasTakeJustEnded = useJustChanged(isTaking) && !isTaking;
   const canStop = useAppSelector((state) => isRecording && state.playback.state === 'recording');
   const named = { drum: t(`drums.${drum}`) };

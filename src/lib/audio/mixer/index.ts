@@ -26,7 +26,8 @@ export function createMixer({
   sounds,
 }: Pick<Device, 'cache' | 'clock' | 'sounds'>): Mixer {
   const lanes = createLaneCache();
-  // One job at a time, so that a cancelled job lets go of its buffers before the next makes its own.
+  // One job at a time, so that a cancelled job lets go of its buffers before
+  // the next makes its own.
   const enqueue = createQueue();
   const preparation = oneAtATime();
   let loadedBank: SoundBank | undefined;

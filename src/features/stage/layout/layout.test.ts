@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { zoneAt } from '@/features/drum/zones';
 import { MODES } from '@/features/playback/slice';
 
-import { layOutStage } from './layout';
+import { layOutStage } from '.';
 
 const insetsOf = (top, bottom, side = 0) => ({ top, bottom, left: side, right: side });
 
