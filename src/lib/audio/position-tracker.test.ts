@@ -25,16 +25,10 @@ test('the least delayed report is trusted', () => {
   ).toBe(500);
 });
 
-test('a first report that ran ahead of the sound is dropped', () => {
-  expect(
-    elapsedAfter(
-      [
-        [0, 920],
-        [100, 1100],
-      ],
-      1500,
-    ),
-  ).toBe(500);
+test('reports from before the sound flowed are dropped', () => {
+  const stalled = [920, 940, 960].map((clockMs) => [0, clockMs]);
+
+  expect(elapsedAfter([...stalled, [100, 1100]], 1500)).toBe(500);
 });
 
 test("time keeps counting across the file's seam", () => {

@@ -1,4 +1,6 @@
 const REPORTS_KEPT = 10;
+/** A player says that it is playing before its sound flows. Moving this far shows that it does. */
+const FLOWING_AFTER_MS = 30;
 
 type PositionTracker = {
   report(positionMs: number, clockMs: number): void;
@@ -11,20 +13,18 @@ type PositionTracker = {
  * which the file began. A report can only arrive late, so the earliest recent one is the truest.
  */
 export function createPositionTracker(fileMs: number): PositionTracker {
+  let firstPositionMs: number | undefined;
   let recentOriginsMs: number[] = [];
   let originMs: number | null = null;
 
   return {
     report(positionMs, clockMs) {
-      const impliedMs = clockMs - positionMs;
-      if (originMs === null) {
-        // A player says that it is playing a little before its sound flows, so
-        // this one is not kept.
-        originMs = impliedMs;
-        return;
-      }
-      const laps = Math.round((impliedMs - originMs) / fileMs);
-      recentOriginsMs = [...recentOriginsMs, impliedMs - laps * fileMs].slice(-REPORTS_KEPT);
+      firstPositionMs ??= positionMs;
+      const laps = originMs === null ? 0 : Math.round((clockMs - positionMs - originMs) / fileMs);
+      const elapsedMs = laps * fileMs + positionMs;
+      originMs = clockMs - elapsedMs;
+      if (elapsedMs - firstPositionMs < FLOWING_AFTER_MS) return;
+      recentOriginsMs = [...recentOriginsMs, originMs].slice(-REPORTS_KEPT);
       originMs = Math.min(...recentOriginsMs);
     },
     elapsedAt: (clockMs) => (originMs === null ? null : clockMs - originMs),

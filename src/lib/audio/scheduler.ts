@@ -14,8 +14,11 @@ export const MIX_FOLDER = 'mixes';
 /** A short loop is repeated to about this length, so that the player's own seam is rare. */
 const LOOP_FILE_FRAMES = 30 * SAMPLE_RATE;
 
+/** A start's delay is taken from its reports over this long, since any one of them may be late. */
+const MEASURING_MS = 1000;
+
 /** A score, mixed to a file and loaded in a player. */
-type Deck = { player: Player; positionAt(clockMs: number): number | null };
+type Deck = { player: Player; loopMs: number; elapsedAt(clockMs: number): number | null };
 
 /**
  * Timers fire on screen frames and a player cannot be told when to start, so neither can keep a
@@ -51,31 +54,28 @@ export function createScheduler(
       if (state === 'playing') tracker.report(positionMs, clock.now());
     });
     player.setLooping(score.loops);
-    return {
-      player,
-      positionAt(clockMs) {
-        const elapsedMs = tracker.elapsedAt(clockMs);
-        return elapsedMs !== null && score.loops ? elapsedMs % passMs : elapsedMs;
-      },
-    };
+    return { player, loopMs: score.loops ? passMs : Infinity, elapsedAt: tracker.elapsedAt };
   }
 
-  function measureStartDelay(player: Player, startMs: number, askedAtMs: number): void {
-    const unsubscribe = player.onStatus(({ state, positionMs }) => {
-      const playedMs = positionMs - startMs;
-      // Until the position moves, the sound has not begun.
-      if (state !== 'playing' || Math.abs(playedMs) < 1) return;
-      if (playedMs > 0) startDelayMs = clock.now() - playedMs - askedAtMs;
-      unsubscribe();
+  function measureStartDelay(
+    { player, elapsedAt }: Deck,
+    startMs: number,
+    askedAtMs: number,
+  ): void {
+    const unsubscribe = player.onStatus(() => {
+      const elapsedMs = elapsedAt(askedAtMs);
+      if (elapsedMs !== null) startDelayMs = startMs - elapsedMs;
+      if (clock.now() - askedAtMs > MEASURING_MS) unsubscribe();
     });
   }
 
-  async function start({ player }: Deck, from: StartPoint, signal: AbortSignal): Promise<void> {
+  async function start(deck: Deck, from: StartPoint, signal: AbortSignal): Promise<void> {
+    const { player } = deck;
     const askedAtMs = clock.now();
     const startMs = from === 'top' ? 0 : Math.max(0, positionAt(askedAtMs + startDelayMs) ?? 0);
     await player.seek(startMs);
     throwIfCancelled(signal);
-    measureStartDelay(player, startMs, askedAtMs);
+    measureStartDelay(deck, startMs, askedAtMs);
     player.setVolume(volume);
     player.play();
     await untilPlaying(player, signal);
@@ -93,7 +93,9 @@ export function createScheduler(
   }
 
   function positionAt(clockMs: number): number | null {
-    return sounding?.deck.positionAt(clockMs) ?? null;
+    if (!sounding) return null;
+    const elapsedMs = sounding.deck.elapsedAt(clockMs);
+    return elapsedMs === null ? null : elapsedMs % sounding.deck.loopMs;
   }
 
   function stop(): void {
