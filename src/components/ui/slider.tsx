@@ -62,7 +62,7 @@ export function Slider(props: SliderProps): ReactNode {
     .onStart(({ x }) => onChange(valueAt(x)));
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <NativeView
         accessible
         accessibilityRole="adjustable"

@@ -69,7 +69,7 @@ export function Touchable(props: TouchableProps): ReactNode {
   }));
 
   return (
-    <GestureDetector gesture={tap}>
+    <GestureDetector gesture={tap} touchAction="pan-y">
       <Animated.View
         accessible
         role={role}

@@ -80,15 +80,12 @@ export function renameProject(project: Project, name: string): AppThunk<Promise<
 /** Replaces the Draft with a project, or with a new loop at the practice tempo. */
 export function openInDraft(chosen: Project | 'new'): AppThunk {
   return (dispatch, getState) => {
-    const {
-      projects: { items },
-      settings,
-    } = getState();
+    const { items } = getState().projects;
     // Looked up again, because the Draft may have been saved over it since it was chosen.
     const project = items.find(({ id }) => chosen !== 'new' && id === chosen.id);
     const draft = project
       ? { name: project.name, sourceId: project.id, isEdited: false, loop: project.loop }
-      : emptyDraft(settings.tempo);
+      : emptyDraft(getState().settings.tempo);
     dispatch(stopPlayback());
     dispatch(draftUpdated(draft));
   };

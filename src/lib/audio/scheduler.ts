@@ -116,6 +116,7 @@ export function createScheduler(
         throwIfCancelled(request.signal);
         takeOver(deck, request);
       } catch (error) {
+        // A released player's calls fail too, and that is a cancellation, not a fault.
         throwIfCancelled(request.signal);
         request.abort();
         throw error;

@@ -54,7 +54,7 @@ export function Timeline(props: TimelineView & { onPress: () => void }): ReactNo
     .onEnd(({ velocityX }) => settleBy((-velocityX * FLICK_SECONDS) / barWidth));
 
   return (
-    <GestureDetector gesture={scroll}>
+    <GestureDetector gesture={scroll} touchAction="pan-y">
       <NativeView collapsable={false} onLayout={measure} style={{ flex: 1, alignSelf: 'stretch' }}>
         <Touchable
           label={t('lane.timeline', { drum: t(`drums.${drum}`) })}
