@@ -10,6 +10,10 @@ import { button, CENTRE, press, strike } from '@test/support/touches';
 const MP3 = fixture('mp3-vbr.mp3');
 const UNPLAYABLE = "This file can't be played";
 
+function refusePlayer() {
+  throw new Error('No audio track is left');
+}
+
 test('a copy is stored under its id and its real format', async () => {
   const app = await openApp('/backing');
 
@@ -45,6 +49,7 @@ test.each([
   ['has no sound track', UNPLAYABLE, fixture('video-only-named.m4a'), () => {}],
   ['fails to load', UNPLAYABLE, MP3, ({ audio }) => (audio.durationOf = () => 'fails')],
   ['loads with no duration', UNPLAYABLE, MP3, ({ audio }) => (audio.durationOf = () => 0)],
+  ['gets no player', UNPLAYABLE, MP3, ({ audio }) => (audio.createPlayer = refusePlayer)],
   ['is over 2 GB', /over 2 GB/, { ...MP3, size: 2 ** 31 + 1 }, () => {}],
   ['will not fit', /not enough free space/, MP3, ({ documents }) => (documents.isFull = true)],
   [
