@@ -57,7 +57,7 @@ function Count(): ReactNode {
     <YStack padding="$md" borderRadius="$card" backgroundColor="$surface" pointerEvents="none">
       <View height={FONT_SIZES.poster} alignItems="center" justifyContent="center">
         {beat === null || beat < 0 ? (
-          <Spinner tone="ink" />
+          <Spinner tone="onNight" />
         ) : (
           <Label testID="count-in" size="poster" bold marginBottom="$lg">
             {Math.max(1, BEATS_PER_BAR - beat)}
