@@ -5,7 +5,7 @@ export const RADII = { tile: 12, row: 16, group: 20, sheet: 26, card: 28, capsul
 export const TOUCH_TARGET = 44;
 export const CAPSULE_BAR_HEIGHT = 64;
 
-/** Below this width, at the normal text size, a card's rows wrap. */
+/** Below this width, at the normal text size, a card's header shows an icon in place of a chip. */
 export const NARROW_CARD = 360;
 export const ROOMY_CARD = 500;
 export const WIDEST_CARD = 620;

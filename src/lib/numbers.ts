@@ -16,6 +16,11 @@ export function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** The distance from each value to the next. */
+export function gapsBetween(values: number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index]);
+}
+
 export function median(values: number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;

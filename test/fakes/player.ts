@@ -1,5 +1,7 @@
 import { createEmitter } from '@/lib/emitter';
 
+import { sleep } from './latency';
+
 const REPORT_MS = 100;
 
 /**
@@ -90,7 +92,7 @@ export function createFakePlayer(firstUri, output) {
     async seek(toMs) {
       silence();
       seeksUnderWay += 1;
-      await new Promise((resolve) => setTimeout(resolve, output.latencyMs()));
+      await sleep(output.latencyMs());
       seeksUnderWay -= 1;
       restingMs = Math.min(toMs, durationMs);
       startIfAble();

@@ -23,8 +23,8 @@ export function mixerWith(sounds) {
   const mixer = createMixer({ ...device, sounds: sounds ?? device.sounds });
   const read = () => decodeWav(device.cache.contents.get('out.wav'));
   return {
-    async played(score, times = 1) {
-      await mixer.writeForPlayback({ score, times }, 'out.wav', NEVER_ABORTED);
+    async played(score) {
+      await mixer.writeForPlayback({ score, times: 1 }, 'out.wav', NEVER_ABORTED);
       return read();
     },
     async exported(...passages) {

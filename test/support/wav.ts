@@ -15,10 +15,10 @@ export function decodeWav(bytes) {
     bitsPerSample: file.readUInt16LE(34),
     frames,
     durationMs: (frames * 1000) / sampleRate,
-    channel(index = 0, from = 0, to = frames) {
+    channel(index = 0) {
       const start = file.byteOffset + 44;
-      const all = new Int16Array(file.buffer.slice(start, start + to * channels * 2));
-      return new Int16Array(to - from).map((_, frame) => all[(from + frame) * channels + index]);
+      const all = new Int16Array(file.buffer.slice(start, start + dataBytes));
+      return new Int16Array(frames).map((_, frame) => all[frame * channels + index]);
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { YStack } from 'tamagui';
 
+import { ButtonRow } from './button-row';
 import { Chip } from './chip';
 
 /** One choice among a few. */
@@ -18,7 +19,7 @@ export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
   // Six never fit on one row, so they make two even ones.
   const minWidth = options.length > 5 ? '30%' : undefined;
   return (
-    <XStack role="radiogroup" aria-label={label} flexWrap="wrap" columnGap="$xs">
+    <ButtonRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         // The limit keeps a chip that wraps to a row of its own from filling it.
         // It is on a column, because on a phone a row with a growing child swells to its limit.
@@ -32,6 +33,6 @@ export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactNode {
           />
         </YStack>
       ))}
-    </XStack>
+    </ButtonRow>
   );
 }

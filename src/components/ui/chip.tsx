@@ -36,11 +36,9 @@ export function Chip(props: ChipProps): ReactNode {
         backgroundColor={isTinted ? '$donTint' : 'transparent'}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        {text !== '' && (
-          <Label size="small" tone={tone} bold={isTinted} numberOfLines={1} flexShrink={1}>
-            {text ?? pressProps.label}
-          </Label>
-        )}
+        <Label size="small" tone={tone} bold={isTinted} numberOfLines={1} flexShrink={1}>
+          {text ?? pressProps.label}
+        </Label>
         {opensSheet && <Icon name="chevron-down" size={13} tone="quiet" />}
       </XStack>
     </Touchable>

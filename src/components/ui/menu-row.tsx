@@ -9,7 +9,7 @@ import { Label } from './label';
 import { type PressProps, Touchable } from './touchable';
 
 export type MenuRowProps = PressProps & {
-  icon?: IconName;
+  icon: IconName;
   detail?: string;
   tone?: ColourName;
   /** Stands at the end of the row. */
@@ -21,7 +21,7 @@ export function MenuRow({ icon, detail, tone, children, ...pressProps }: MenuRow
   return (
     <Touchable {...pressProps} hint={detail}>
       <XStack minHeight="$touch" alignItems="center" gap="$md" paddingVertical="$xs">
-        {icon && <Icon name={icon} tone={tone} />}
+        <Icon name={icon} tone={tone} />
         <YStack flex={1}>
           <Label tone={tone}>{pressProps.label}</Label>
           {detail !== undefined && (

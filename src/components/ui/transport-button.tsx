@@ -10,15 +10,14 @@ type TransportButtonProps = {
   action: 'play' | 'pause' | 'stop';
   size?: number;
   isBusy?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 };
 
 export function TransportButton(props: TransportButtonProps): ReactNode {
-  const { action, size = 52, isBusy, disabled, onPress } = props;
+  const { action, size = 52, isBusy, onPress } = props;
   const { t } = useTranslation();
   return (
-    <Touchable label={t(`common.${action}`)} disabled={disabled} onPress={onPress}>
+    <Touchable label={t(`common.${action}`)} onPress={onPress}>
       <View
         width={size}
         height={size}

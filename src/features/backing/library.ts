@@ -1,5 +1,5 @@
 import { noticeShown } from '@/features/notices/slice';
-import { stopPlayback } from '@/features/playback/controller';
+import { stopSource } from '@/features/playback/controller';
 import { selectIsRunning } from '@/features/playback/slice';
 import type { PickedFile } from '@/services/files';
 import type { AppThunk } from '@/store';
@@ -10,8 +10,8 @@ import { selectChosenSong } from './playback';
 import { importReached, songChosen } from './slice';
 
 function choose(id: string | null): AppThunk {
-  return (dispatch, getState) => {
-    if (getState().playback.source === 'song') dispatch(stopPlayback());
+  return (dispatch) => {
+    dispatch(stopSource('song'));
     dispatch(songChosen(id));
   };
 }

@@ -1,5 +1,5 @@
 import type { Settings } from '@/features/settings/slice';
-import { wrap } from '@/lib/numbers';
+import { wrap, gapsBetween } from '@/lib/numbers';
 import { beatMs } from '@/lib/rhythm/time';
 import { ON_TIME_MS, ON_TIME_SHARE_OF_STEP } from '@/lib/rhythm/timing-windows';
 
@@ -24,7 +24,7 @@ export function rulerFor(
   if (meterGrid === 'off') return null;
   const isSwung = meterGrid === 'eighths' && lastPattern === 'swing';
   const stepsMs = STEPS[isSwung ? 'swungEighths' : meterGrid].map((step) => step * beatMs(tempo));
-  const shortestMs = Math.min(...stepsMs.slice(1).map((stepMs, index) => stepMs - stepsMs[index]));
+  const shortestMs = Math.min(...gapsBetween(stepsMs));
   return {
     beatMs: beatMs(tempo),
     stepsMs,

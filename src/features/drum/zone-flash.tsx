@@ -38,10 +38,5 @@ export function ZoneFlash({ zone, radius }: { zone: Zone; radius: number }): Rea
     zone === 'don'
       ? { inset: rimWidth, backgroundColor: COLOURS.dark.don }
       : { inset: 0, borderWidth: rimWidth, borderColor: COLOURS.dark.ka };
-  return (
-    <Animated.View
-      testID={`${zone}-flash`}
-      style={[{ position: 'absolute', borderRadius: radius }, shape, flash]}
-    />
-  );
+  return <Animated.View style={[{ position: 'absolute', borderRadius: radius }, shape, flash]} />;
 }

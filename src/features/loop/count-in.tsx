@@ -20,10 +20,14 @@ import { lengthInBars } from './wording';
 /** Lighter at the top, where the drum is. */
 const SHADE = ['rgba(0, 0, 0, 0.25)', 'rgba(0, 0, 0, 0.75)'] as const;
 
+type CountInProps = { place: Rect; offersCancel: boolean };
+
 /**
  * Lies over the whole screen during a count-in, with the number in `place`. Touches pass through.
  */
-export function CountIn({ place }: { place: Rect }): ReactNode {
+export function CountIn({ place, offersCancel }: CountInProps): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isCountingIn = useAppSelector(
     ({ playback }) => playback.source === 'take' && playback.state !== 'recording',
   );
@@ -42,7 +46,9 @@ export function CountIn({ place }: { place: Rect }): ReactNode {
         pointerEvents="box-none"
       >
         <Count />
-        <CancelChip />
+        {offersCancel && (
+          <Chip label={t('common.cancel')} isTinted onPress={() => dispatch(stopPlayback())} />
+        )}
       </YStack>
     </Theme>
   );
@@ -69,12 +75,4 @@ function Count(): ReactNode {
       </Label>
     </YStack>
   );
-}
-
-function CancelChip(): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  // With the controls hidden it would lie on the drum, and Stop is in the corner anyway.
-  if (useAppSelector((state) => state.stage.areControlsHidden)) return null;
-  return <Chip label={t('common.cancel')} isTinted onPress={() => dispatch(stopPlayback())} />;
 }

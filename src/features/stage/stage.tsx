@@ -73,7 +73,8 @@ export function Stage({ card }: { card: ReactNode }): ReactNode {
       <StageSlot rect={layout.tabBar}>
         <ModeTabs />
       </StageSlot>
-      <CountIn place={layout.card ?? layout.drum} />
+      {/* With the controls hidden, Cancel would lie on the drum, and Stop is in the corner. */}
+      <CountIn place={layout.card ?? layout.drum} offersCancel={!areControlsHidden} />
       {haveControlsJustReturned && <TouchShield />}
     </LinearGradient>
   );

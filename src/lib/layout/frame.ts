@@ -9,7 +9,7 @@ const TWO_COLUMNS_FROM = 560;
 
 export type Window = { width: number; height: number; insets: Edges };
 
-/** The parts of a window that the drum screen may use, whatever its mode. */
+/** The parts of a window that a screen may use. */
 export type Frame = {
   /** Clear of the system's bars and cut-outs. */
   safe: Rect;

@@ -31,8 +31,8 @@ export function centred(rect: Rect, maxWidth: number, maxHeight = Infinity): Rec
   return inset(rect, { left: side, right: side, top: end, bottom: end });
 }
 
-export function largestSquare(rect: Rect, maxSide = Infinity): Rect {
-  const side = Math.floor(Math.min(rect.width, rect.height, maxSide));
+export function largestSquare(rect: Rect): Rect {
+  const side = Math.floor(Math.min(rect.width, rect.height));
   return centred(rect, side, side);
 }
 

@@ -1,6 +1,7 @@
 import { IMPULSE, mixerWith, soundsOf, spikesIn } from '@test/support/mixing';
 
 import { patternScore } from './patterns';
+import { sum } from '../numbers';
 
 const GRIDS = {
   straight: 'Xx xx xx xx',
@@ -46,10 +47,9 @@ test.each(Object.keys(GRIDS))('%s accents the right strokes', async (pattern) =>
 
 test.each(CASES)('%s at %i BPM carries every tail over the bar line', async (pattern, tempo) => {
   const longSound = new Array(66_000).fill(100);
-  const total = (values) => values.reduce((sum, value) => sum + value, 0);
 
   const wav = await mixerWith(soundsOf(longSound)).played(patternScore(pattern, tempo));
 
-  const wholeSounds = writtenStrokes(pattern, tempo).map(({ level }) => level * total(longSound));
-  expect(total(wav.channel())).toBe(total(wholeSounds));
+  const wholeSounds = writtenStrokes(pattern, tempo).map(({ level }) => level * sum(longSound));
+  expect(sum(wav.channel())).toBe(sum(wholeSounds));
 });

@@ -1,4 +1,4 @@
-import { clamp, median } from '../numbers';
+import { clamp, gapsBetween, median } from '../numbers';
 
 export const MIN_TEMPO = 40;
 export const MAX_TEMPO = 240;
@@ -30,6 +30,5 @@ export function addTempoTap(tapsMs: number[], nowMs: number): number[] {
 
 export function tappedTempo(tapsMs: number[]): number | null {
   if (tapsMs.length < 2) return null;
-  const gapsMs = tapsMs.slice(1).map((tapMs, index) => tapMs - tapsMs[index]);
-  return clampTempo(60_000 / median(gapsMs));
+  return clampTempo(60_000 / median(gapsBetween(tapsMs)));
 }

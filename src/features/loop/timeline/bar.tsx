@@ -20,7 +20,7 @@ export function Bar({ index, hits, isMuted, left, width }: BarProps): ReactNode 
   const markSize = Math.min(LARGEST_MARK, TICKS_PER_STEP.sixteenths * tickWidth);
   const ownHits = hits.filter(({ tick }) => Math.floor(tick / TICKS_PER_BAR) === index);
   return (
-    <View testID="bar" style={{ position: 'absolute', left, width, height: '100%' }}>
+    <View style={{ position: 'absolute', left, width, height: '100%' }}>
       {range(BEATS_PER_BAR).map((beat) => (
         <View
           key={beat}
